@@ -24,7 +24,7 @@ async function readOpenOrders(receipts, { from }, mayCall) {
  * Reads the orders that may have changed since the last sync, once the ledger's last slice is in.
  * Returns the filters of the lists that were too long for this page.
  */
-async function findChanges(receipts, { range, slice, entries, pageHasRoom }) {
+async function findChanges(receipts, { range, slice, entries }) {
   const { from, floor, since, until } = range;
   const byLastChange = { min_created: from, sort_on: 'updated', sort_order: 'desc' };
 
@@ -41,7 +41,7 @@ async function findChanges(receipts, { range, slice, entries, pageHasRoom }) {
   const hasNews = moreChanged || slice.upTo < until || entries.some((entry) => entry.at > since * 1000);
   const withinBudget = () => hasNews || receipts.callsMade() < QUIET_SYNC_CALLS;
 
-  const stillOpen = await readOpenOrders(receipts, range, () => withinBudget() && pageHasRoom());
+  const stillOpen = await readOpenOrders(receipts, range, () => withinBudget() && receipts.pageHasRoom());
   if (withinBudget()) await receipts.list({ ...byLastChange, max_last_modified: Math.min(reachesBackTo, floor) });
   if (withinBudget()) await receipts.list({ min_created: from, was_canceled: true });
 

@@ -86,7 +86,7 @@ test('carries on past an order that answers 404', async () => {
 test('spreads many refunds, shipments and open orders over short pages', async () => {
   const { builder, clock, sync } = await startRelay();
   const receipts = Array.from({ length: 3000 }, (_, index) => sell(builder, NOW - DAY - index * MINUTE));
-  receipts.slice(0, 80).forEach((receipt, index) => builder.refund(receipt, { at: NOW + (index + 1) * MINUTE }));
+  receipts.slice(0, 80).forEach((receipt) => builder.refund(receipt, { at: NOW + MINUTE }));
   receipts.slice(80, 330).forEach((receipt) => builder.ship(receipt, { at: NOW + HOUR }));
   receipts.slice(330).forEach((receipt) => builder.moveShipDate(receipt, NOW + 30 * DAY));
   clock.now += DAY;

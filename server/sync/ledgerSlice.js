@@ -59,30 +59,25 @@ function farEndOfBurst(edge, times) {
   return end;
 }
 
-/** Where the slice begins once it leaves its oldest refunds, and any burst that it would cut, to the next one. */
-function cleanStart(rows, { start, floor, upTo, mostRefunds }) {
-  const refundTooMany = rows.filter((row) => meaningOf(row).kind === 'refund').at(-mostRefunds - 1);
-  if (!refundTooMany && start === floor) return start;
-
-  const edge = refundTooMany ? postedAt(refundTooMany) : start - 1;
-  const laterTimes = rows.map(postedAt).filter((time) => time > edge);
-  const end = farEndOfBurst(edge, laterTimes);
+/** Where a window begins once a burst that it would cut is left to the next slice. */
+function startAfterBurst(rows, { min_created: start, max_created: upTo }) {
+  const end = farEndOfBurst(start - 1, rows.map(postedAt));
   return end < upTo ? end + 1 : start;
 }
 
 /** Every row from `start` to `upTo`, oldest first, and the position of the slice before it, or null at `floor`. */
-async function readLedgerSlice(shop, { upTo, span }, { floor, mostRefunds }) {
+async function readLedgerSlice(shop, { upTo, span }, floor) {
   const windowStart = Math.max(floor, upTo - span + 1);
   const window = { min_created: windowStart, max_created: upTo };
   const firstReply = await shop.ledgerRows(window);
   const nextSpan = fittedSpan(upTo - windowStart + 1, firstReply.count);
   if (firstReply.count > MOST_ROWS && windowStart < upTo) {
-    return readLedgerSlice(shop, { upTo, span: nextSpan }, { floor, mostRefunds });
+    return readLedgerSlice(shop, { upTo, span: nextSpan }, floor);
   }
 
   const rows = await readWholeWindow(shop, window, firstReply);
   rows.sort((a, b) => postedAt(a) - postedAt(b));
-  const start = cleanStart(rows, { start: windowStart, floor, upTo, mostRefunds });
+  const start = windowStart === floor ? floor : startAfterBurst(rows, window);
   return {
     start,
     upTo,

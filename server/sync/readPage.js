@@ -15,9 +15,6 @@ const SETTLING_SECONDS = 30;
 const OVERLAP_SECONDS = 300;
 // A seller can date a shipment some days back.
 const BACKDATING_SECONDS = 7 * 86_400;
-// These two keep a page to several seconds at Etsy's five calls a second. On a later sync each refund costs a call.
-const PAGE_CALLS = 20;
-const PAGE_REFUNDS = 12;
 
 const toSeconds = (ms) => Math.floor(ms / 1000);
 
@@ -31,11 +28,12 @@ function historyStart(moment) {
 }
 
 /**
- * A place is all that a sync knows between pages: `slice` is the next stretch of the ledger, and `lists` are the
- * filters of receipts that are still to be read after the ledger.
+ * A place is all that a sync knows between pages. What is left to read, in this order: the single receipts in
+ * `postponed`, the ledger from `slice` back, and the receipts that match the filters in `lists`.
  */
 function firstPlace({ shopId, startedAt, since = null, from = historyStart(since ?? startedAt) }) {
-  return { shopId, startedAt, since, from, slice: newestSlice(toSeconds(startedAt)), lists: [], done: 0, total: null };
+  const slice = newestSlice(toSeconds(startedAt));
+  return { shopId, startedAt, since, from, postponed: [], slice, lists: [], done: 0, total: null };
 }
 
 /** The sync's bounds in seconds. It reads the ledger from `floor` to `until`. */
@@ -48,26 +46,34 @@ function rangeOf(place) {
   return { isFirst: false, from, since, floor: Math.max(from, since - OVERLAP_SECONDS), until };
 }
 
-async function readSlice(shop, receipts, { range, position, pageHasRoom }) {
-  const mostRefunds = range.isFirst ? Infinity : PAGE_REFUNDS;
-  const slice = await readLedgerSlice(shop, position, { floor: range.floor, mostRefunds });
+async function readSlice(shop, receipts, { range, position }) {
+  const slice = await readLedgerSlice(shop, position, range.floor);
   const entries = await traceEntries(shop, withoutUnfinishedBurst(slice.rows, range.until));
 
   if (!range.isFirst && !slice.next) {
-    return { entries, slice: null, lists: await findChanges(receipts, { range, slice, entries, pageHasRoom }) };
+    return { entries, slice: null, lists: await findChanges(receipts, { range, slice, entries }) };
   }
   await receipts.readPlacedIn(slice);
   if (!range.isFirst) await receipts.readNamedBy(entries);
   return { entries, slice: slice.next, lists: [] };
 }
 
-async function readLists(receipts, { filters, pageHasRoom }) {
+async function readLists(receipts, filters) {
   const lists = [...filters];
-  while (lists.length > 0 && pageHasRoom()) {
+  while (lists.length > 0 && receipts.pageHasRoom()) {
     const { rest } = await receipts.step(lists.shift());
     if (rest) lists.unshift(rest);
   }
   return { entries: [], slice: null, lists };
+}
+
+async function readNextPart(shop, receipts, { range, place }) {
+  const { postponed, slice, lists } = place;
+  if (postponed.length > 0) {
+    await receipts.readEach(postponed);
+    return { entries: [], slice, lists };
+  }
+  return slice ? readSlice(shop, receipts, { range, position: slice }) : readLists(receipts, lists);
 }
 
 function hasAllPaymentFees(order, range, unreadSlice) {
@@ -91,11 +97,9 @@ async function countOrders(shop, { floor, until }) {
 async function readPage(shop, place) {
   const range = rangeOf(place);
   const receipts = createReceiptReader(shop);
-  const pageHasRoom = () => shop.callsMade() < PAGE_CALLS;
+  const { entries, slice, lists } = await readNextPart(shop, receipts, { range, place });
+  const { postponed } = receipts;
 
-  const { entries, slice, lists } = place.slice
-    ? await readSlice(shop, receipts, { range, position: place.slice, pageHasRoom })
-    : await readLists(receipts, { filters: place.lists, pageHasRoom });
   const orders = receipts
     .all()
     .filter(isPaid)
@@ -106,7 +110,7 @@ async function readPage(shop, place) {
     .filter((order) => order.at >= place.from && hasAllPaymentFees(order, range, slice))
     .sort((a, b) => b.at - a.at);
 
-  const isLast = !slice && lists.length === 0;
+  const isLast = !slice && lists.length === 0 && postponed.length === 0;
   const done = place.done + orders.length;
   const total = isLast ? done : Math.max(done, place.total ?? (await countOrders(shop, range)));
   const readBackTo = slice ? (slice.upTo + 1) * 1000 : place.from;
@@ -119,7 +123,7 @@ async function readPage(shop, place) {
       completeFrom: range.isFirst ? readBackTo : null,
       progress: { done, total },
     },
-    next: isLast ? null : { ...place, slice, lists, done, total },
+    next: isLast ? null : { ...place, postponed, slice, lists, done, total },
   };
 }
 

@@ -130,7 +130,8 @@ test('paging delivers everything while the shop changes, and every page keeps it
 
     const received = [];
     function afterPage(pages) {
-      const { orders, completeFrom } = pages.at(-1);
+      const { orders, completeFrom, calls } = pages.at(-1);
+      expect(calls).toBeLessThanOrEqual(MOST_PAGE_CALLS);
       received.push(pages.at(-1));
       const [orderIds, entryIds] = [idsIn(received, 'orders'), idsIn(received, 'entries')];
       const isPromised = (row) => completeFrom !== null && row.created_timestamp * 1000 >= completeFrom;

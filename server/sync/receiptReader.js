@@ -1,10 +1,17 @@
 const { ensure, id, integer } = require('../etsy/fields');
 
+// Work that can wait is left to the next page after this many calls, four seconds' worth at Etsy's rate.
+const PAGE_CALLS = 20;
+// More ids than this would make the cursor too long for an address.
+const MOST_POSTPONED = 300;
+
 const placedAt = (receipt) => integer(receipt, 'created_timestamp');
 
 /** Gathers the receipts of one page, from however many lists, each once and in its latest form. */
 function createReceiptReader(shop) {
   const found = new Map();
+  const postponed = [];
+  const pageHasRoom = () => shop.callsMade() < PAGE_CALLS;
   const keep = (receipt) => found.set(id(receipt, 'receipt_id'), receipt);
 
   async function list(filter) {
@@ -28,9 +35,21 @@ function createReceiptReader(shop) {
     return { rest, remaining: count - read };
   }
 
+  /** A call for each receipt that no list has brought. */
+  async function readEach(receiptIds) {
+    postponed.push(...new Set(receiptIds.filter((receiptId) => !found.has(receiptId))));
+    while (postponed.length > (pageHasRoom() ? 0 : MOST_POSTPONED)) {
+      const receipt = await shop.receipt(postponed.pop());
+      if (receipt) keep(receipt);
+    }
+  }
+
   return {
     list,
     step,
+    readEach,
+    postponed,
+    pageHasRoom,
     callsMade: shop.callsMade,
     all: () => [...found.values()],
 
@@ -39,12 +58,7 @@ function createReceiptReader(shop) {
       while (rest) ({ rest } = await step(rest));
     },
 
-    async readNamedBy(entries) {
-      for (const receiptId of new Set(entries.map((entry) => entry.receiptId))) {
-        const receipt = receiptId && !found.has(receiptId) && (await shop.receipt(receiptId));
-        if (receipt) keep(receipt);
-      }
-    },
+    readNamedBy: (entries) => readEach(entries.map((entry) => entry.receiptId).filter(Boolean)),
   };
 }
 
