@@ -1,0 +1,137 @@
+// A spot is a box of text, `{ corners, x, y, width, height, slope }`, which gains a `line` once it is read.
+import { drop, gap, holds, indent, lowest, sum } from '../geometry';
+import { ofKind, tokensOf, withRole } from '../layout';
+
+const RESULT_ROLES = [
+  'totalTime',
+  'normalMode',
+  'stealthMode',
+  'printTime',
+  'modelTime',
+  'prepareTime',
+  'totalFilament',
+  'modelFilament',
+  'withSpool',
+  'extruder',
+  'weight',
+  'total',
+  'changes',
+  'cost',
+  'heading',
+  'sendDialog',
+];
+
+const shapeOf = ({ width, height }) => width / height;
+const apart = (a, b) => Math.max(0, gap(a, b), gap(b, a));
+// Rows are wide, so the same panel reaches further sideways than up and down.
+const distance = (a, b) => Math.hypot(apart(a, b) / 2.5, drop(a, b));
+const inRow = (a, b) => Math.abs(drop(a, b)) < 0.7 && apart(a, b) < 16;
+const isStackedOn = (a, b) => Math.abs(drop(a, b)) < 4 && Math.abs(indent(a, b)) < 1.5;
+
+/** Icons are about square, and sentences are longer than any label. */
+export const isWorthReading = (spot) => !spot.line && shapeOf(spot) > 1.45 && shapeOf(spot) < 28;
+
+/** Whether a spot has something that stands only among a slicer's results. */
+export function isLandmark({ line }) {
+  const tokens = line ? tokensOf(line) : [];
+  const isCuraLine = tokens.some(
+    ({ kind, digits }, index) => kind === 'weight' && /^\d+$/.test(digits) && tokens[index + 1]?.kind === 'length',
+  );
+  return (
+    isCuraLine ||
+    tokens.some(
+      ({ role, hasUnit, inWords }) => RESULT_ROLES.includes(role) || inWords || (role === 'usedFilament' && hasUnit),
+    )
+  );
+}
+
+export const hasMeasure = ({ line }) =>
+  Boolean(line) && ofKind(tokensOf(line), 'time', 'weight', 'length', 'volume').length > 0;
+
+const hasRole = ({ line }, ...roles) => Boolean(line) && withRole(tokensOf(line), ...roles).length > 0;
+
+/** A table of spools is settled by its last column and its headings, so its other cells can stay unread. */
+function tableEdges(spots) {
+  if (!spots.some((spot) => hasRole(spot, 'changes'))) return [];
+  const endsRow = (spot) =>
+    !spots.some(
+      (other) =>
+        other.x > spot.x &&
+        Math.abs(drop(spot, other)) < 0.5 &&
+        gap(spot, other) < 4 &&
+        (isWorthReading(other) || hasMeasure(other)),
+    );
+  const weights = spots.filter(
+    (spot) => spot.line && ofKind(tokensOf(spot.line), 'weight').length > 0 && endsRow(spot),
+  );
+  const column = columnOf(weights, spots);
+  const headings = column.filter((spot) => hasRole(spot, 'total'));
+  return [
+    ...column,
+    ...spots.filter((spot) => headings.some((total) => Math.abs(drop(total, spot)) < 0.7 && apart(total, spot) < 26)),
+  ];
+}
+
+/** How promising each unread spot is: near a landmark or a measure, and away from what turned out to be other text. */
+export function promiseIn(spots, size) {
+  const read = spots.filter(({ line }) => line);
+  const landmarks = read.filter(isLandmark);
+  const measures = read.filter(hasMeasure);
+  const others = read.filter((spot) => !isLandmark(spot));
+  const edges = new Set(tableEdges(spots));
+  return (spot) => {
+    const nearLandmark = landmarks.map(
+      (landmark) =>
+        6 * Math.exp(-distance(landmark, spot) / 4) +
+        (inRow(landmark, spot) ? 2 : 0) +
+        (isStackedOn(landmark, spot) ? 1 : 0),
+    );
+    // Totals stand under the rows that they sum.
+    const nearMeasure = measures.map(
+      (measure) => (drop(measure, spot) > -0.7 ? 2 : 1) * Math.exp(-distance(measure, spot) / 20),
+    );
+    const explored = sum(others.map((other) => 0.7 * Math.exp(-distance(other, spot) / 5)));
+    const usualShape = -0.7 * Math.abs(Math.log(shapeOf(spot) / 5));
+    return (
+      Math.max(edges.has(spot) ? 6 : 0, ...nearLandmark) +
+      Math.max(0, ...nearMeasure) -
+      Math.min(explored, 2 + explored / 10) +
+      usualShape +
+      spot.x / size.width
+    );
+  };
+}
+
+export function spotAt(box, spots) {
+  const middle = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  return lowest(
+    spots.filter(({ line }) => line && holds(line.box, middle)),
+    (spot) => Math.abs(drop(spot, { ...spot, ...middle })),
+  );
+}
+
+/** The spots above and below the given ones, for as long as they hold figures. */
+function columnOf(starts, spots) {
+  const column = new Set(starts);
+  for (const spot of column) {
+    const tokens = spot.line ? tokensOf(spot.line) : [];
+    if (ofKind(tokens, 'weight', 'length', 'number').length === 0) continue;
+    for (const next of spots)
+      if (Math.abs(drop(spot, next)) < 3.2 && Math.max(gap(spot, next), gap(next, spot)) < -1) column.add(next);
+  }
+  return [...column];
+}
+
+/** The unread spots that could check or overturn a reading: the rows around each value, and the weight's column. */
+export function unreadEvidence({ time, weight }, spots) {
+  const [timeSpot, weightSpot] = [time, weight].map((value) => value && spotAt(value.box, spots));
+  const around = (center, above, below) =>
+    center
+      ? spots.filter((spot) => drop(center, spot) > -above && drop(center, spot) < below && apart(center, spot) < 16)
+      : [];
+  return [
+    ...around(timeSpot, 3.8, 2.2),
+    ...around(weightSpot, 0.8, 2),
+    ...(weightSpot ? columnOf([weightSpot], spots) : []),
+  ].filter(isWorthReading);
+}

@@ -1,0 +1,77 @@
+import { findDurations } from './durations';
+import { matchLabel } from './labels';
+import { fold, lettersOf } from './text';
+
+const FIGURE = /(\d+(?:[.,:]\d+|[.,] \d\d(?= ?[gm]\b))*) ?(?:\(?(g\/cm|kg|oz|mm|ml|in|g|m|%)(?![a-z])\)?)?/g;
+const KIND_OF_UNIT = {
+  g: 'weight',
+  kg: 'weight',
+  oz: 'weight',
+  m: 'length',
+  in: 'length',
+  ml: 'volume',
+  '%': 'percent',
+};
+
+const blankOut = (text, spans) =>
+  spans.reduce((rest, { start, end }) => rest.slice(0, start) + '\n'.repeat(end - start) + rest.slice(end), text);
+
+const spansOf = (text, pattern, describe) =>
+  [...text.matchAll(pattern)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].trimEnd().length,
+    ...describe(match),
+  }));
+
+function describeFigure([, digits, unit = null]) {
+  if (!unit) return { kind: digits.includes(':') ? 'clock' : 'number', digits, unit };
+  return { kind: KIND_OF_UNIT[unit] ?? 'other', digits: digits.replace(':', '.').replace(' ', ''), unit };
+}
+
+function describeWords([words]) {
+  // PrusaSlicer puts the unit in the label.
+  const [, name, unit] = /^(.{2,}?)(?:\(([^(]*)|(g|m+)\)\W*)$/.exec(words)?.filter(Boolean) ?? [words, words];
+  const label = matchLabel(name) ?? matchLabel(words);
+  const letters = lettersOf(words);
+  const inGrams = unit ? /^ ?[gq]\b/.test(unit) : letters.endsWith('g');
+  return {
+    kind: 'words',
+    letters,
+    role: null,
+    ...label,
+    hasUnit: Boolean(unit),
+    inGrams,
+    inMeters: /^ ?m(?!m)/.test(unit),
+  };
+}
+
+/** Splits a line into times, figures and runs of words, each with its `kind` and its place in the text. */
+export function tokenize(line) {
+  const text = fold(line)
+    .replace(/\S*(_\S*_|\.(gcode|stl|3mf))\S*/g, (fileName) => ' '.repeat(fileName.length))
+    .replace(/\(9\)/g, '(g)')
+    .replace(/\(mm\d/g, '(mm ')
+    .replace(/\b0z\b/g, 'oz');
+  const times = findDurations(text).map((time) => ({
+    ...time,
+    kind: 'time',
+    // A printer counts down with a minus sign.
+    isNegative: /(^|\s)-$/.test(text.slice(0, time.start)),
+    // A stray figure against it may be a term whose unit was misread.
+    flawed:
+      time.flawed ||
+      (time.inWords ? /\d ?[^\d\s:+]{0,8} ?$/ : /\d[^\d\s:+]{0,2}$|(^|[^a-z])[a-z]?[hd]$/).test(
+        text.slice(0, time.start),
+      ) ||
+      (time.inWords ? /^ ?\d/ : /^\d/).test(text.slice(time.end)),
+  }));
+  const withoutTimes = blankOut(text, times);
+  const figures = spansOf(withoutTimes, FIGURE, describeFigure).filter(
+    // A digit inside a word is a misread letter.
+    ({ start, end, unit }) => unit || !/^[a-z\u4e00-\u9fff]\d[a-z×]$/.test(withoutTimes.slice(start - 1, end + 1)),
+  );
+  const words = spansOf(blankOut(withoutTimes, figures), /[^\s:][^\n:]*/g, describeWords).filter(
+    ({ role, letters, inGrams, hasUnit }) => role || letters.length > 2 || (inGrams && hasUnit),
+  );
+  return [...times, ...figures, ...words].sort((a, b) => a.start - b.start);
+}
