@@ -95,8 +95,16 @@ export function unitOf(product, catalog, spoolTypeId) {
 /** What `qty` units cost, rounded once, or null. */
 export const costOfUnits = (unit, qty = 1) => (unit?.cost ? roundMoney(costTotal(unit.cost) * qty) : null);
 
-/** Whether `product` is the product `id`, or holds it at any depth. A bundle may not hold itself. */
+/** Whether `product` is the item `id`, or is made with it at any depth. A bundle may not contain itself. */
 export const contains = (product, id, catalog) =>
   product.id === id ||
-  (product.type === 'bundle' &&
-    product.components.some(({ productId }) => contains(indexById(catalog.products).get(productId), id, catalog)));
+  materialsOf(product).some(({ itemId }) => itemId === id) ||
+  product.components.some(({ productId }) => contains(indexById(catalog.products).get(productId), id, catalog));
+
+/** The color of a spool type, of a product's main filament, or of a bundle's first product. */
+export function swatchOf(item, catalog) {
+  if (item.swatch) return item.swatch;
+  const [component] = item.components;
+  if (component) return swatchOf(indexById(catalog.products).get(component.productId), catalog);
+  return indexById(catalog.spoolTypes).get(mainFilament(item)?.spoolTypeId)?.swatch;
+}

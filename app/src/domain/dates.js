@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 
 const DAY = 'YYYY-MM-DD';
 
+export const isDay = (text) => Boolean(text) && dayjs(text).format(DAY) === text;
 export const dayOf = (moment) => dayjs(moment).format(DAY);
 export const monthOf = (day) => day.slice(0, 7);
 export const startOfDay = (day) => dayjs(day).valueOf();

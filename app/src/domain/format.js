@@ -22,9 +22,11 @@ export function numberStyleFor({ decimal, group }) {
 
 // prettier-ignore
 const SYMBOLS = {
-  USD: '$', CAD: '$', AUD: '$', NZD: '$', SGD: '$', HKD: '$', MXN: '$', EUR: '€', GBP: '£', JPY: '¥', INR: '₹',
-  TRY: '₺', ILS: '₪', PHP: '₱', PLN: 'zł', CZK: 'Kč', SEK: 'kr', NOK: 'kr', DKK: 'kr', BRL: 'R$', ZAR: 'R',
+  USD: '$', EUR: '€', GBP: '£', CAD: '$', AUD: '$', NZD: '$', CHF: 'CHF', SGD: '$', HKD: '$', MXN: '$', JPY: '¥',
+  INR: '₹', TRY: '₺', ILS: '₪', PHP: '₱', PLN: 'zł', CZK: 'Kč', SEK: 'kr', NOK: 'kr', DKK: 'kr', BRL: 'R$', ZAR: 'R',
 };
+
+export const COMMON_CURRENCIES = Object.keys(SYMBOLS);
 
 /** `a`, `a and b`, `a, b and c`. Hermes has no Intl.ListFormat. */
 export const listOf = (words) =>
@@ -81,10 +83,16 @@ export function createFormat({ numberStyle = '1,234.56', currency = 'USD', today
     symbol: SYMBOLS[currency] ?? currency,
     symbolAfter,
     number,
+    /** At most four characters, for the top of a bar. */
+    shortNumber: (value) => (value < 1000 ? number(value) : `${number(value / 1000, value < 9950 ? 1 : 0)}k`),
     /** A number as a field holds it: no grouping, so that it reads back the same. */
     plain: (value, places, { trim = true } = {}) => digits(value, places, { trim, grouped: false }),
     count: (value, one, many = `${one}s`) => `${number(value)} ${value === 1 ? one : many}`,
     money,
+    /** Without cents that are zero, for a chart's axis. */
+    shortMoney: (amount) => money(amount).replace(`${decimal}00`, ''),
+    /** A profit that lacks a cost is only a ceiling, and says so. */
+    profit: (amount, isCeiling) => `${isCeiling ? 'at most ' : ''}${money(amount)}`,
     signedMoney: (amount) => (amount > 0 ? '+' : '') + money(amount),
     percent: orUnknown((share, places = 0) => `${number(share * 100, places)}%`),
     grams: orUnknown((value, places = 1) => `${number(value, places)} g`),
@@ -92,6 +100,8 @@ export function createFormat({ numberStyle = '1,234.56', currency = 'USD', today
     hours: orUnknown((value, places = 0) => `${number(value, places)} h`),
     day,
     relativeDay,
+    dayRange: (from, to) => (from === to ? day(from) : `${dayjs(from).format('MMM D')} to ${day(to)}`),
+    shortDay: (key) => dayjs(key).format('MMM D'),
     longDay: (key) => dayjs(key).format('MMMM D, YYYY'),
     month: (key, pattern = 'MMMM YYYY') => dayjs(firstDayOf(key)).format(pattern),
     time,

@@ -1,14 +1,16 @@
 // Long tables are kept by month: { 'YYYY-MM': [record, …] }, each month oldest first. A record has `id`, `at` and `day`.
 // A change leaves every other month and record identical, which is what keeps totals cached and writes small.
 import { monthOf } from './dates';
+import { sum } from './money';
 
-export const NO_RECORDS = Object.freeze([]);
+const NO_RECORDS = Object.freeze([]);
 
 export const byTime = (a, b) => a.at - b.at || (a.id < b.id ? -1 : Number(a.id > b.id));
 
 export const monthsIn = (table) => Object.keys(table).sort();
 export const recordsIn = (table, month) => table[month] ?? NO_RECORDS;
 export const allRecords = (table) => [].concat(...monthsIn(table).map((month) => table[month]));
+export const countRecords = (table) => sum(Object.values(table), (records) => records.length);
 
 /** The records from one day to another, both included. */
 export const recordsBetween = (table, firstDay, lastDay) =>

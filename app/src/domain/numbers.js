@@ -41,6 +41,9 @@ export function numberReadings(text, decimalMark) {
 /** The number in a text, or null. Never 0 for text that it cannot read. */
 export const readNumber = (text, decimalMark) => numberReadings(text, decimalMark)[0] ?? null;
 
+/** A scanned weight above this is more likely a misread decimal mark, and needs confirming. */
+export const HEAVIEST_LIKELY_GRAMS = 10_000;
+
 export const GRAMS_PER_UNIT = { g: 1, kg: 1000, oz: 28.349523125, lb: 453.59237 };
 
 /** A weight in grams. A typed `kg`, `oz` or `lb` is converted, since ignoring it would be wrong many times over. */

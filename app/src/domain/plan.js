@@ -51,6 +51,8 @@ export const PRO_FEATURES = {
   ),
 };
 
+export const PLAN_NAMES = { none: 'Free', trial: 'Pro trial', yearly: 'Pro, yearly', lifetime: 'Pro, lifetime' };
+
 export const isPro = (entitlement) => entitlement.pro !== 'none';
 
 export const allows = (entitlement, name) =>

@@ -126,23 +126,30 @@ export const receiptOf = remember((sale) => {
   };
 });
 
+/** What keeps a receipt's net from being exact, in words. */
+export const missingFrom = ({ costUnknown, labelUnknown, feesPending }) =>
+  [costUnknown && 'a cost of goods', labelUnknown && 'its label cost', feesPending && 'Etsy’s fees'].filter(Boolean);
+
 /** Each line's part of its order. Order-wide amounts are shared by revenue, and the lines add up to the receipt. */
 export const lineSharesOf = remember((sale) => {
   const receipt = receiptOf(sale);
-  const [revenue, refund, fees, shipping] = [
-    receipt.revenue,
+  const [paid, giftWrap, refund, fees, shipping] = [
+    receipt.revenue - receipt.giftWrap,
+    receipt.giftWrap,
     receipt.refund,
     receipt.feeTotal,
     receipt.shippingCost,
   ].map((amount) => allocate(amount, receipt.items));
   return sale.lines.map((line, at) => ({
     line,
-    revenue: revenue[at],
+    listed: receipt.items[at],
+    paid: paid[at],
+    revenue: paid[at] + giftWrap[at],
     refund: refund[at],
     fees: fees[at],
     shipping: shipping[at],
     cost: receipt.costs[at],
     minutes: goodsCameBack(sale) ? 0 : lineMinutes(line),
-    net: revenue[at] - refund[at] - fees[at] - shipping[at] - (receipt.costs[at] ?? 0),
+    net: paid[at] + giftWrap[at] - refund[at] - fees[at] - shipping[at] - (receipt.costs[at] ?? 0),
   }));
 });

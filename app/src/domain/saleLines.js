@@ -1,7 +1,7 @@
 // How a sale line finds its product, and when its frozen cost may change.
 import isEqual from 'fast-deep-equal';
 import { indexById } from './collections';
-import { unitOf } from './costing';
+import { contains, unitOf } from './costing';
 
 const normalize = (text) => text.trim().toLowerCase();
 
@@ -65,9 +65,28 @@ export const fillSale = (sale, catalog) => changeLines(sale, (line) => fillLine(
 
 /** Freezes the chosen lines again, for a seller who asks to correct a wrong link or a typing slip. */
 export const correctSale = (sale, catalog, isChosen) =>
-  changeLines(sale, (line) => (isChosen(line, sale) ? freezeLine(line, catalog) : line));
+  changeLines(sale, (line) => (isChosen(line, catalog) ? freezeLine(line, catalog) : line));
 
 export function lineName(line, catalog) {
   if (!line.unit) return line.title;
   return indexById(catalog.products).get(line.productId)?.deleted ? `${line.unit.name} (deleted)` : line.unit.name;
 }
+
+/** A short name from a title, which on Etsy is usually a name followed by search words. */
+export const nameFromTitle = (title) => title.split(/\s[–—-]\s|,\s|\|/)[0].trim() || title;
+
+export const shortLineName = (line, catalog) => (line.unit ? lineName(line, catalog) : nameFromTitle(line.title));
+
+/** The variations that a line was costed without, and that the seller has still to settle. */
+export function unsettledVariations(line, catalog) {
+  const listing = line.unsettled && indexById(catalog.listings).get(listingKey(line));
+  return listing ? line.variations.filter((variation) => !settlementOf(listing, variation, catalog)) : [];
+}
+
+export const isOnListing = (line, listingId) => isShopLine(line) && listingKey(line) === listingId;
+
+/** A test for the lines whose cost draws on a product, spool type or part, directly or through a bundle. */
+export const drawsOn = (itemId) => (line, catalog) => {
+  const product = indexById(catalog.products).get(line.productId);
+  return line.spoolTypeId === itemId || Boolean(product && contains(product, itemId, catalog));
+};

@@ -1,0 +1,79 @@
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { remember } from './collections';
+import { daysEnding, monthOf, startOfDay, dayOf } from './dates';
+import { sum } from './money';
+import { amountText, DEFAULT_LOW_STOCK_WEEKS, isSpool, levelOf, stockLog } from './stock';
+
+dayjs.extend(relativeTime);
+
+const WEEKS_OBSERVED = 8;
+const LAST_SPOOL_LOW = 1 / 4;
+
+// Scans, steppers and recounts are not usage, and neither is the product that a batch adds.
+const usedBy = ({ kind, amount }) =>
+  kind === 'sold' || kind === 'restored' || ((kind === 'printed' || kind === 'failed') && amount < 0) ? -amount : 0;
+
+const usedInRun = remember((run) => sum(run, usedBy));
+
+function usageMeter(today) {
+  const days = daysEnding(today, WEEKS_OBSERVED * 7);
+  const [firstDay] = days;
+  const start = startOfDay(firstDay);
+  const usedInWindow = (run) => {
+    const month = monthOf(run[0].source.day);
+    if (month !== monthOf(firstDay)) return month > monthOf(firstDay) ? usedInRun(run) : 0;
+    return sum(run, (event) => (event.source.day >= firstDay ? usedBy(event) : 0));
+  };
+
+  return (item, runs) => {
+    const used = sum(runs, usedInWindow);
+    if (used < 1e-6) return 0;
+    const added = item.createdAt < start ? firstDay : dayOf(item.createdAt);
+    const firstSeen = runs.reduce((first, [{ source }]) => (source.day < first ? source.day : first), added);
+    return used / Math.max(1, days.filter((day) => day >= firstSeen).length / 7);
+  };
+}
+
+/** Map(id → { item, level, weeklyUsage, weeksLeft }) for every spool type, part and stocked product. */
+export function stockOf({ catalog, sales, movements }, today) {
+  const runsOf = stockLog({ sales, movements });
+  const weeklyUsageOf = usageMeter(today);
+  const items = [...catalog.spoolTypes, ...catalog.parts, ...catalog.products.filter(({ type }) => type === 'stocked')];
+  return new Map(
+    items
+      .filter((item) => !item.deleted)
+      .map((item) => {
+        const runs = runsOf(item.id);
+        const [level, weeklyUsage] = [levelOf(item, runs), weeklyUsageOf(item, runs)];
+        return [
+          item.id,
+          { item, level, weeklyUsage, weeksLeft: weeklyUsage ? Math.max(level, 0) / weeklyUsage : null },
+        ];
+      }),
+  );
+}
+
+/** With a forecast, low is under the item's own number of weeks. Without, it is a last spool under a quarter full. */
+export function isLow({ item, level, weeksLeft }, hasForecast) {
+  if (!hasForecast) return isSpool(item) && level < item.netGrams * LAST_SPOOL_LOW;
+  return level < 0 || (weeksLeft !== null && weeksLeft < (item.lowStockWeeks ?? DEFAULT_LOW_STOCK_WEEKS));
+}
+
+/** A span in a seller's words. It is counted in weeks up to `weeksUpTo`, then in months and years. */
+export function weeksInWords(weeks, weeksUpTo = 8) {
+  if (weeks < 0.5) return 'a few days';
+  if (weeks <= 1.5) return 'about a week';
+  if (weeks < weeksUpTo) return `about ${Math.round(weeks)} weeks`;
+  if (weeks > 520) return 'over 10 years';
+  return `about ${dayjs(0).to(dayjs(0).add(Math.round(weeks * 7), 'day'), true)}`;
+}
+
+/** How much of a low item is left: "about a week left · 640 g". */
+export function lowStockText({ item, level, weeksLeft }, hasForecast, format) {
+  if (level <= 0) return level < 0 ? `${amountText(item, -level, format)} short` : 'none left';
+  const amount = amountText(item, level, format);
+  return hasForecast
+    ? `${weeksInWords(weeksLeft)} left · ${amount}${isSpool(item) ? '' : ' on hand'}`
+    : `${amount} left on the last spool`;
+}

@@ -1,0 +1,47 @@
+// A product as its form and its row in the list see it.
+import { costOfUnits, EMPTY_PRODUCT, unitOf } from './costing';
+import { usable } from './fields';
+import { IN_PERSON, outcomeAt } from './pricing';
+
+const complete = (rows, idField, amountField) => rows.filter((row) => row[idField] && row[amountField] > 0);
+
+/** The product that a form describes so far. Unfinished rows, and whatever its type has no use for, are left out. */
+export function productFrom(values) {
+  const { name, type, listPrice, packagingCost } = values;
+  const common = {
+    ...EMPTY_PRODUCT,
+    name: name.trim(),
+    type,
+    listPrice: usable(listPrice),
+    packagingCost: usable(packagingCost),
+  };
+  if (type === 'bundle') return { ...common, components: complete(values.components, 'productId', 'qty') };
+  return {
+    ...common,
+    printMinutes: usable(values.printMinutes),
+    laborCost: usable(values.laborCost),
+    partsCost: usable(values.partsCost),
+    recipe: complete(values.recipe, 'spoolTypeId', 'grams'),
+    parts: complete(values.parts, 'partId', 'qty'),
+  };
+}
+
+/** { unit, cost, outcome }: what one costs, and where its list price goes under some fees. Null is not known. */
+export function productFigures(product, catalog, fees = IN_PERSON) {
+  const unit = unitOf(product, catalog);
+  const cost = costOfUnits(unit);
+  return {
+    unit,
+    cost,
+    outcome: cost === null || !product.listPrice ? null : outcomeAt(product.listPrice, { cost, fees }),
+  };
+}
+
+/** A recipe with a scan's weights, one row a color, keeping the spools already chosen. */
+export function recipeFromScan(recipe, { grams, colors }) {
+  if (grams === null) return recipe;
+  return (colors.length > 1 ? colors : [grams]).map((weight, at) => ({
+    spoolTypeId: recipe[at]?.spoolTypeId ?? null,
+    grams: weight,
+  }));
+}
