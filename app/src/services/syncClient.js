@@ -5,6 +5,7 @@
  * @typedef {object} SyncClient
  * @property {boolean} isConfigured False when the build has no relay address.
  * @property {() => Promise<{ tokens: Tokens, shop: { id: string, name: string } }>} signIn
+ * @property {() => boolean} isReturning True when a browser has come back from signing in, for `signIn` to finish.
  * @property {(refreshToken: string) => Promise<Tokens>} refresh
  * @property {(request: PageRequest) => Promise<Page>} fetchPage
  *
