@@ -1,8 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { copyScanEngine } = require('./scripts/copyScanEngine');
 
 module.exports = (projectRoot) => {
+  copyScanEngine(projectRoot);
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('wasm');
   // A module runs when it is first used, not at launch.
