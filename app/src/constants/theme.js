@@ -23,6 +23,7 @@ const light = {
   info: '#1D4ED8',
   infoTint: '#E3EDFE',
   scrim: '#000000',
+  lens: '#25282F',
   marker: '#F58BC6',
 };
 

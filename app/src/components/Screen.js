@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IconButton from './IconButton';
+import Text from './Text';
+
+const FILL = { flex: 1 };
+const SCROLLING = { keyboardShouldPersistTaps: 'handled' };
+const GUTTER = { padding: 16, paddingBottom: 32 };
+const CLEAR_OF_BUTTON = { ...GUTTER, paddingBottom: 100 };
+
+function BackButton() {
+  const navigation = useNavigation();
+  return <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+/** `isRoot` has no way back. `footer` stays in reach under the content, and `floating` above it. */
+export function Frame({ title, isRoot, left, right, footer, floating, children }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View role="main" className="flex-1 bg-page">
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <View className="border-b border-rule bg-card" style={{ paddingTop: top }}>
+          <View
+            className={`min-h-[59px] flex-row flex-wrap items-center justify-end gap-x-2 pr-4 content-center ${isRoot ? 'pl-4' : 'pl-1'}`}
+          >
+            <View className={`max-w-full shrink grow flex-row items-center ${isRoot ? 'gap-3' : ''}`}>
+              {isRoot ? left : <BackButton />}
+              <Text heading={1} size="lg" weight="bold" className="shrink py-2">
+                {title}
+              </Text>
+            </View>
+            {right}
+          </View>
+        </View>
+        <View className="flex-1">
+          {children}
+          {floating}
+        </View>
+        {footer && <View className="gap-2 border-t border-rule bg-card px-4 py-3">{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A body that `isReadOnly` has no control to focus, so it takes focus itself, for a keyboard to scroll it. */
+export default function Screen({ isReadOnly, children, ...frame }) {
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        {...SCROLLING}
+        tabIndex={isReadOnly ? 0 : undefined}
+        contentContainerStyle={{ ...(frame.floating ? CLEAR_OF_BUTTON : GUTTER), gap: 12 }}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+/** A screen whose body is a long list. `list` is for the FlatList, and `children` go above it. */
+export function ListScreen({ list, children, ...frame }) {
+  return (
+    <Frame {...frame}>
+      <FlatList
+        {...SCROLLING}
+        contentContainerStyle={frame.floating ? CLEAR_OF_BUTTON : GUTTER}
+        ListHeaderComponent={<View className="gap-3 pb-3">{children}</View>}
+        initialNumToRender={8}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        {...list}
+      />
+    </Frame>
+  );
+}
+
+/** Between the rows of a list whose rows are cards. */
+export const CardGap = () => <View className="h-3" />;

@@ -1,0 +1,22 @@
+import { Platform, Pressable } from 'react-native';
+
+// A browser presses only buttons with the space bar by itself.
+const pressOnSpace = (onPress) => (event) => {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  onPress();
+};
+
+/** Every control is one of these. `label` begins with the visible text, so that voice control finds it. */
+export default function Tap({ label, role = 'button', className = '', onPress, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={[label].flat().filter(Boolean).join(', ')}
+      className={`active:opacity-60 ${className}`}
+      onPress={() => onPress()}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace(onPress) })}
+      {...props}
+    />
+  );
+}
