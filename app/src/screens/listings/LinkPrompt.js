@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import Banner from '../../components/Banner';
+import { useFormat } from '../../hooks/useFormat';
+import { selectListings } from '../../store/selectors/catalog';
+
+export default function LinkPrompt() {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const waiting = useSelector(selectListings).filter(({ needsAttention }) => needsAttention).length;
+  if (waiting === 0) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="link"
+      title={`Link ${format.count(waiting, 'listing')} to see your true profit`}
+      onPress={() => navigation.navigate('Listings')}
+    />
+  );
+}
