@@ -6,19 +6,19 @@ import { createRelay } from '../server/createRelay';
 import { createStandInEtsy } from './etsy/createStandInEtsy';
 import { TEST_KEY } from './etsy/testLogin';
 
-async function listenOnLoopback(port) {
+export async function listenOnLoopback(port) {
   const server = createServer({ keepAliveTimeout: 0 }).listen(port, '127.0.0.1');
   await once(server, 'listening');
   return server;
 }
 
-async function stop(server) {
+export async function stop(server) {
   server.close();
   server.closeAllConnections();
   await once(server, 'close');
 }
 
-const urlOf = (server) => `http://localhost:${server.address().port}`;
+export const urlOf = (server) => `http://localhost:${server.address().port}`;
 
 /**
  * Starts the stand-in Etsy and the real relay. `callsPerSecond` turns Etsy's limit on, and `env` overrides the

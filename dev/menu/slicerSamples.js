@@ -1,0 +1,1 @@
+export const SLICER_SAMPLES = [];
