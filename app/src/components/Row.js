@@ -1,7 +1,10 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Icon from './Icon';
 import Tap from './Tap';
 import Text from './Text';
+
+// A browser names a control by its content, which then always matches what is seen.
+const NAMING = Platform.select({ web: { 'aria-label': undefined } });
 
 /**
  * A list row: a picture, a title over its detail, and a value over its note.
@@ -50,7 +53,13 @@ export default function Row({
   const layout = 'min-h-14 flex-row items-center gap-3 py-3';
   if (!onPress) return <View className={layout}>{content}</View>;
   return (
-    <Tap label={[title, detail, spoken, value, note].flat()} onPress={onPress} className={layout} {...props}>
+    <Tap
+      label={[title, detail, spoken, value, note].flat()}
+      onPress={onPress}
+      className={layout}
+      {...NAMING}
+      {...props}
+    >
       {content}
     </Tap>
   );

@@ -16,7 +16,14 @@ export default function SpoolRing({ swatch, size = 40 }) {
   const filament = SWATCHES[swatch] ?? colors.rule;
   return (
     <View style={{ ...disc(size), borderWidth: 1.5, borderColor: colors.outline }}>
-      <View style={{ ...disc(size * 0.8), borderWidth: size * 0.24, borderColor: filament }}>
+      <View
+        style={{
+          ...disc(size * 0.8),
+          borderWidth: size * 0.24,
+          borderColor: filament,
+          boxShadow: `0 0 0 1px ${colors.rule}`,
+        }}
+      >
         <View style={{ ...disc(size * 0.2), borderWidth: 1.5, borderColor: colors.outline }} />
       </View>
     </View>

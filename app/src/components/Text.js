@@ -19,7 +19,7 @@ export default function Text({
   return (
     <PlainText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      className={`${SIZES[size]} ${WEIGHTS[weight]} ${TEXT_TONES[tone]} ${className}`}
+      className={`min-w-0 ${SIZES[size]} ${WEIGHTS[weight]} ${TEXT_TONES[tone]} ${className}`}
       style={figure ? { ...TABULAR, ...style } : style}
       {...props}
     />

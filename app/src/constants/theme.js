@@ -51,7 +51,7 @@ const dark = {
 
 /** What a spool ring can show. A spool type stores the name. */
 const SWATCHES = {
-  black: '#232323',
+  black: '#0A0A0A',
   gray: '#8A9099',
   silver: '#C4C9D1',
   white: '#F6F4EC',

@@ -4,7 +4,7 @@ import { addDays, daysBetween } from './dates';
 import { allocate, ratio, roundMoney, sum } from './money';
 import { monthsIn, recordsBetween } from './monthly';
 import { earningsOf } from './profitPerHour';
-import { lineMinutes } from './receipt';
+import { lineMinutes, statusOf } from './receipt';
 
 export const FULL_LOAD = 0.85;
 export const WINDOW_DAYS = 28;
@@ -29,7 +29,7 @@ const wholeHours = (hours) => allocate(Math.round(sum(hours)), hours);
 
 function periodFrom(allSales, firstDay) {
   const lastDay = addDays(firstDay, WINDOW_DAYS - 1);
-  const sales = recordsBetween(allSales, firstDay, lastDay).filter(({ status }) => status !== 'cancelled');
+  const sales = recordsBetween(allSales, firstDay, lastDay).filter((sale) => statusOf(sale) !== 'cancelled');
   const starts = Array.from({ length: WEEKS + 1 }, (_, week) => addDays(firstDay, week * 7));
   const byWeek = starts
     .slice(1)

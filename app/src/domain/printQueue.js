@@ -3,14 +3,14 @@ import { remember } from './collections';
 import { materialsOf } from './costing';
 import { sum } from './money';
 import { byTime, monthsIn } from './monthly';
-import { lineMinutes } from './receipt';
+import { lineMinutes, statusOf } from './receipt';
 import { amountText, claimsOf, isPart, isSpool, itemName } from './stock';
 
 export const WEEKS_TO_COVER = 4;
 const NOISE = 1e-6;
 
 const goodsOf = (sale) => sale.lines.filter((line) => !line.digital);
-const pendingIn = remember((sales) => sales.filter((sale) => sale.status === 'pending' && goodsOf(sale).length > 0));
+const pendingIn = remember((sales) => sales.filter((sale) => statusOf(sale) === 'pending' && goodsOf(sale).length > 0));
 
 const NO_DATE = '9999';
 const byShipDate = (a, b) => {

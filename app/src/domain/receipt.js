@@ -46,8 +46,14 @@ function amountsOf(sale, ledger) {
   };
 }
 
+const isRefund = ({ kind }) => kind === 'refund';
+
+/** Etsy can leave a refunded order marked as completed, so a full refund in the ledger cancels it too. */
+export const statusOf = (sale) =>
+  sale.entries.some(isRefund) && receiptOf(sale).fullyRefunded ? 'cancelled' : sale.status;
+
 /** Whether the goods are back on the shelf. A cancelled order's are, until the seller says otherwise. */
-export const goodsCameBack = (sale) => sale.goodsReturned ?? sale.status === 'cancelled';
+export const goodsCameBack = (sale, status = statusOf(sale)) => sale.goodsReturned ?? status === 'cancelled';
 
 const isDownload = (line) => line.digital && !line.unit?.cost;
 export const lineCost = (line) => (isDownload(line) ? 0 : costOfUnits(line.unit, line.qty));
@@ -68,12 +74,15 @@ export const receiptOf = remember((sale) => {
   const revenue = sum(items) - discount + giftWrap;
 
   const isShop = sale.source === 'shop';
-  const isCancelled = sale.status === 'cancelled';
-  const neverCharged = isCancelled && ledger.gross === 0 && ledger.refunded === 0;
+  const isMarkedCancelled = sale.status === 'cancelled';
+  const neverCharged = isMarkedCancelled && ledger.gross === 0 && ledger.refunded === 0;
   const slack = sale.currency ? CONVERSION_SLACK : 0;
   // A converted order is refunded at a later rate, so its status says whether all of it went back.
-  const coversOrder = ledger.refunded >= revenue + shippingCharged - slack || (isCancelled && Boolean(sale.currency));
+  const coversOrder =
+    ledger.refunded >= revenue + shippingCharged - slack || (isMarkedCancelled && Boolean(sale.currency));
   const fullyRefunded = neverCharged || (ledger.refunded > 0 && coversOrder);
+  const status = fullyRefunded ? 'cancelled' : sale.status;
+  const isCancelled = status === 'cancelled';
   const refund = neverCharged ? revenue : ledger.refunded - (fullyRefunded ? shippingCharged : 0);
 
   const typedLabel = sale.label?.amount ?? null;
@@ -82,7 +91,7 @@ export const receiptOf = remember((sale) => {
   const shippingCost = passesThrough ? 0 : (labelCost ?? 0);
   const needsParcel = sale.lines.some((line) => !line.digital) && (!isCancelled || Boolean(sale.shippedAt));
 
-  const cameBack = goodsCameBack(sale);
+  const cameBack = goodsCameBack(sale, status);
   const costs = sale.lines.map((line) => (cameBack ? 0 : lineCost(line)));
   const goodsCost = sum(costs, (cost) => cost ?? 0);
   const feeTotal = sum(Object.values(ledger.fees));
@@ -103,6 +112,7 @@ export const receiptOf = remember((sale) => {
     refund,
     fullyRefunded,
     neverCharged,
+    isCancelled,
     fees: ledger.fees,
     feeTotal,
     shippingCharged,

@@ -16,7 +16,7 @@ export const SALE_FILTERS = {
     label: 'To check',
     test: flagged((receipt, sale) => receipt.returnUnknown || sale.lines.some((line) => line.unsettled)),
   },
-  refunded: { label: 'Refunded', test: flagged((receipt, sale) => receipt.refund > 0 || sale.status === 'cancelled') },
+  refunded: { label: 'Refunded', test: flagged((receipt) => receipt.refund > 0 || receipt.isCancelled) },
   loss: { label: 'Losses', test: flagged((receipt) => receipt.net < 0 && !receipt.rateUnknown) },
   awaitingFees: { label: 'Fees not posted', test: flagged((receipt) => receipt.feesPending || receipt.rateUnknown) },
 };

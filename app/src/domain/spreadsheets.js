@@ -5,7 +5,7 @@ import { capitalize, listOf } from './format';
 import { sum } from './money';
 import { allRecords } from './monthly';
 import { REPORT_LINES } from './profitAndLoss';
-import { lineMinutes, missingFrom, receiptOf } from './receipt';
+import { lineMinutes, missingFrom, receiptOf, statusOf } from './receipt';
 import { lineName } from './saleLines';
 import { gapsIn, openOrdersText } from './totals';
 
@@ -18,6 +18,8 @@ const toCsv = (rows, format) =>
   `${BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter: format.decimal === ',' ? ';' : ',', escapeFormulae: FORMULA })}\r\n`;
 
 const cell = (amount, format) => (amount === null ? '' : (amount / 100).toFixed(2).replace('.', format.decimal));
+
+const STATUS_NAMES = { pending: 'To ship', shipped: 'Completed', cancelled: 'Canceled' };
 
 const FEE_HEADINGS = {
   transaction: 'Transaction fees',
@@ -64,7 +66,7 @@ export function salesCsv({ sales, catalog }, format) {
       sale.day,
       capitalize(sale.source),
       sale.source === 'shop' ? sale.id : '',
-      capitalize(sale.status),
+      STATUS_NAMES[statusOf(sale)],
       sale.lines.map((line) => `${lineName(line, catalog)}${line.qty > 1 ? ` × ${line.qty}` : ''}`).join(' | '),
       sum(sale.lines, (line) => line.qty),
       format.currency,

@@ -93,14 +93,14 @@ export function shelfOf(item, runs) {
   return { reserved, onShelf: Math.max(0, tidy(levelOf(item, runs) + reserved)) };
 }
 
-/** An item's events, newest first. Those that `count` add up to its level. */
+/** An item's events, the latest to touch the shelf first. Those that `count` add up to its level. */
 export function historyOf(item, runs) {
   const baseline = baselineOf(item, runs);
   return runs
     .flat()
-    .map((event) => ({ ...event, counts: event === baseline || event.effectiveAt > baseline.at }))
-    .sort((a, b) => a.at - b.at)
-    .reverse();
+    .sort((a, b) => a.effectiveAt - b.effectiveAt || a.at - b.at)
+    .reverse()
+    .map((event) => ({ ...event, counts: event === baseline || event.effectiveAt > baseline.at }));
 }
 
 /** Grams as spools. The count includes the open one. */

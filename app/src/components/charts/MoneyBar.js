@@ -44,9 +44,9 @@ export default function MoneyBar({ revenue, amounts, isCeiling }) {
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+      <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
         {split.map(({ key, share }) => (
-          <View key={key} className="max-w-full flex-row items-center gap-1.5">
+          <View key={key} className="max-w-full flex-row items-center gap-1">
             <Fill part={PARTS[key]} stripes={3} className="h-3 w-3 rounded-[3px]" />
             <Text size="xs" weight="semibold" className="shrink">
               {`${PARTS[key].name}${key === 'kept' && isCeiling ? ' at most' : ''} ${format.percent(share)}`}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { itemName, itemsMatching } from '../../domain/stock';
+import Badge from '../Badge';
 import Button from '../Button';
 import SearchField from '../form/SearchField';
-import Icon from '../Icon';
 import ItemPicture from '../ItemPicture';
 import Row from '../Row';
 import Text from '../Text';
@@ -26,8 +26,8 @@ export function Choices({ items, atFirst = 10, detailOf, priceOf, chosenId, onPi
           title={itemName(item)}
           detail={detailOf?.(item)}
           value={priceOf?.(item)}
-          spoken={item.id === chosenId && 'chosen'}
-          right={item.id === chosenId && <Icon name="checkmark-circle" tone="brand" size={24} />}
+          spoken={item.id === chosenId && 'Chosen'}
+          right={item.id === chosenId && <Badge label="Chosen" icon="checkmark-circle" tone="brand" />}
           onPress={() => onPick(item)}
         />
       ))}

@@ -11,6 +11,7 @@ import { useTheme } from '../Theme';
 import DialogHost, { DISCARD_QUESTION, useAsk } from './DialogHost';
 import Overlay from './Overlay';
 
+const FULL_HEIGHT = ['100%'];
 const MOTION = { duration: 200 };
 const COLUMN = { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };
 // The sheet's own input lifts it over the keyboard on a phone, and throws in a browser.
@@ -46,7 +47,7 @@ function Panel({ title, hasChanges, isTall, onClose, closeRef, children }) {
           backgroundComponent={Background}
           handleComponent={Handle}
           enableDynamicSizing={!isTall}
-          snapPoints={isTall ? ['100%'] : undefined}
+          snapPoints={isTall ? FULL_HEIGHT : undefined}
           enableContentPanningGesture={Platform.OS !== 'web'}
           enablePanDownToClose={!hasChanges}
           enableOverDrag={false}

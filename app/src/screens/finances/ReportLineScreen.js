@@ -38,7 +38,7 @@ function ReportLine({ navigation, month, line }) {
     if (entry)
       return {
         title: entryName(entry),
-        detail: `${format.day(entry.day)} · ${entry.type} · ${entry.id}`,
+        detail: `${format.day(entry.day)} · ${line.key === 'shopCharges' ? entry.type : 'entry'} ${entry.id}`,
         note: entry.currency && `${format.money(entry.amount, entry.currency)} left out`,
       };
     if (movement) return { title: `${movement.qty} × ${movement.name}`, detail: format.day(movement.day) };

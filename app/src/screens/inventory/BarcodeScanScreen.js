@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import CameraDenied from '../../components/CameraDenied';
 import Columns from '../../components/Columns';
+import FactList from '../../components/FactList';
 import ItemPicture from '../../components/ItemPicture';
 import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
@@ -18,6 +19,11 @@ import { selectStock } from '../../store/selectors/stock';
 import { TypeCodeSheet, UnknownCodeSheet } from './CodeSheets';
 import { countOf } from './itemWords';
 import { useBarcodeIntake } from './useBarcodeIntake';
+
+const TIPS = [
+  { icon: 'cube', tone: 'brand', title: 'Scan the whole box', detail: 'Each spool is added as you show it.' },
+  { icon: 'add-circle', tone: 'info', title: 'A new code asks once', detail: 'After that, Layertally knows it.' },
+];
 
 function LiveCamera({ onCode }) {
   const { loadBarcodeCamera } = useServices();
@@ -67,6 +73,7 @@ export default function BarcodeScanScreen({ navigation }) {
   return (
     <Screen title="Scan barcode" footer={footer} isReadOnly={added.length === 0}>
       <LiveCamera onCode={intake.sight} />
+      {added.length === 0 && <FactList facts={TIPS} />}
       {added.length > 0 && (
         <>
           <LatestSpool spoolType={added[0].spoolType} />

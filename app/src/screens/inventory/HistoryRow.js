@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import IconTile from '../../components/IconTile';
 import { useAsk } from '../../components/overlay/DialogHost';
 import Row from '../../components/Row';
+import { statusOf } from '../../domain/receipt';
 import { amountText } from '../../domain/stock';
 import { useFormat } from '../../hooks/useFormat';
 import { undoMovement } from '../../store/actions/stock';
@@ -10,7 +11,7 @@ import { undoMovement } from '../../store/actions/stock';
 const EVENTS = {
   added: ({ amount }) => (amount > 0 ? ['add', 'gain', 'Added'] : ['remove', 'muted', 'Taken out']),
   recounted: () => ['scale', 'info', 'Recounted'],
-  sold: ({ source }) => ['receipt', 'brand', source.status === 'pending' ? 'Sold, still to ship' : 'Sold'],
+  sold: ({ source }) => ['receipt', 'brand', statusOf(source) === 'pending' ? 'Sold, still to ship' : 'Sold'],
   restored: () => ['return-down-back', 'gain', 'Back from a sale'],
   printed: ({ source }) => ['cube', 'info', `Printed ${source.qty} × ${source.name}`],
   failed: ({ source }) => ['close-circle', 'loss', `Failed ${source.qty} × ${source.name}`],

@@ -4,8 +4,8 @@ import { FULL_LOAD, weeksSideBySide } from '../../domain/capacity';
 
 const { brand, ink, muted, rule, card } = PALETTES.light;
 
-const BASELINE = 112;
-const TALLEST = 90;
+const BASELINE = 128;
+const TALLEST = 106;
 const BAR_WIDTH = 46;
 
 export function gaugeSvg(load, words) {

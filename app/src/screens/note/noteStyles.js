@@ -9,14 +9,14 @@ export const NOTE_STYLES = `
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body { background: ${card}; color: ${ink}; font: 13px/1.45 Inter, -apple-system, Roboto, 'Segoe UI', Helvetica, Arial, sans-serif; }
-  main { max-width: 794px; margin: 0 auto; padding: 44px 56px 0; }
+  main { display: flex; flex-direction: column; justify-content: space-between; max-width: 794px; min-height: 970px; margin: 0 auto; padding: 48px 56px 0; }
   header, .line { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; white-space: nowrap; }
   header { padding-bottom: 10px; border-bottom: 1px solid ${rule}; }
   header b { font-size: 16px; }
   header b, .line span:first-child { overflow: hidden; text-overflow: ellipsis; }
   h1 { margin: 18px 0 8px; font-size: 34px; line-height: 1.15; font-weight: 800; letter-spacing: -1px; }
   h2 { font-size: 15px; }
-  .lead { font-size: 15px; }
+  .lead { font-size: 16px; }
   blockquote { margin-top: 10px; padding-left: 12px; border-left: 3px solid ${brand}; font-size: 14px; font-style: italic; overflow-wrap: anywhere; }
   .quiet, .line span:first-child { color: ${muted}; }
   .gauge { display: block; margin-top: 10px; }

@@ -9,11 +9,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { setGoodsReturned } from '../../store/actions/sales';
 import GoodsLine from './GoodsLine';
 
-function ReturnSwitch({ sale }) {
+function ReturnSwitch({ sale, isCancelled }) {
   const dispatch = useDispatch();
   const cameBack = goodsCameBack(sale);
   const flip = () => dispatch(setGoodsReturned(sale.id, !cameBack));
-  return sale.status === 'cancelled' ? (
+  return isCancelled ? (
     <SwitchRow
       label="It didn’t come back"
       detail="The goods stay a cost, and out of stock"
@@ -25,9 +25,12 @@ function ReturnSwitch({ sale }) {
   );
 }
 
-export default function GoodsSection({ sale, receipt: { goodsCost, costs, costUnknown, refund, returnUnknown } }) {
+export default function GoodsSection({
+  sale,
+  receipt: { goodsCost, costs, costUnknown, refund, returnUnknown, isCancelled },
+}) {
   const format = useFormat();
-  const couldComeBack = (sale.status === 'cancelled' || refund > 0) && sale.lines.some((line) => !line.digital);
+  const couldComeBack = (isCancelled || refund > 0) && sale.lines.some((line) => !line.digital);
   return (
     <>
       <AmountRow
@@ -43,7 +46,7 @@ export default function GoodsSection({ sale, receipt: { goodsCost, costs, costUn
       ) : (
         sale.lines.map((line, at) => <GoodsLine key={line.id} line={line} cost={costs[at]} />)
       )}
-      {couldComeBack && !returnUnknown && <ReturnSwitch sale={sale} />}
+      {couldComeBack && !returnUnknown && <ReturnSwitch sale={sale} isCancelled={isCancelled} />}
     </>
   );
 }

@@ -48,7 +48,7 @@ function ManualActions({ sale, onDeleted }) {
 }
 
 function Itemized({ sale, receipt }) {
-  const hasRefund = receipt.refund !== 0 || sale.status === 'cancelled';
+  const hasRefund = receipt.refund !== 0 || receipt.isCancelled;
   const hasShipping =
     sale.source === 'shop'
       ? sale.lines.some((line) => !line.digital)

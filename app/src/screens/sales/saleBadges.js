@@ -1,4 +1,4 @@
-import { receiptOf } from '../../domain/receipt';
+import { receiptOf, statusOf } from '../../domain/receipt';
 
 export const SOURCE_BADGES = {
   shop: { label: 'Shop', icon: 'storefront', tone: 'info' },
@@ -6,7 +6,7 @@ export const SOURCE_BADGES = {
 };
 
 export function refundBadge(sale) {
-  if (sale.status === 'cancelled')
+  if (statusOf(sale) === 'cancelled')
     return { label: sale.shippedAt ? 'Refunded' : 'Canceled', icon: 'close-circle', tone: 'loss' };
   return !sale.locked && receiptOf(sale).refund > 0
     ? { label: 'Partly refunded', icon: 'return-down-back', tone: 'warn' }
@@ -14,7 +14,7 @@ export function refundBadge(sale) {
 }
 
 export function shippingBadge({ source, status, shipBy }, today, format) {
-  if (source !== 'shop' || status === 'cancelled') return null;
+  if (source !== 'shop') return null;
   if (status === 'shipped') return { label: 'Shipped', icon: 'checkmark-circle', tone: 'gain' };
   if (!shipBy) return { label: 'No ship date', icon: 'time', tone: 'muted' };
   return shipBy < today

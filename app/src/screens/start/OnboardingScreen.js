@@ -38,7 +38,7 @@ export default function OnboardingScreen() {
             Layertally
           </Text>
           <Text size="md" tone="muted" className="text-center">
-            See what you really kept on every print you sell.
+            See what you really keep on every print.
           </Text>
         </View>
         <FactList facts={PROMISES} />

@@ -1,0 +1,3 @@
+import { exportWeb } from '../../dev/browser/exportApp';
+
+export default () => exportWeb('dev');
