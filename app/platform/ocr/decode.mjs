@@ -2,6 +2,7 @@
 
 const FAINT_MARK = 0.015;
 const FAINT_UNIT = 0.05;
+const HOURS_ALONE = /^ ?h(?![a-z]| ?\w{1,2} ?m)/;
 
 function likeliest(slice) {
   let best = 0;
@@ -33,13 +34,17 @@ export function decodeLine(slices, alphabet) {
   const plain = glyphs.map(({ character }) => character[0]).join('');
   const characters = glyphs.map(({ character }) => character);
 
-  for (const { 0: digits, index: start } of plain.matchAll(/\d[\d.,]+\d/g)) {
+  const restoreMark = (before) => {
+    if (scoreOf('.', glyphs[before - 1].at + 1, glyphs[before].at) > FAINT_MARK) characters[before - 1] += '.';
+  };
+
+  for (const { 0: digits, index: start } of plain.matchAll(/\d[\d.,]*\d/g)) {
     let end = start + digits.length;
     const { at } = glyphs[end - 1];
     const lacksUnit = /\d{3}9$|[.,]\d\d9$/.test(digits) && !/^ ?[a-z(]/i.test(plain.slice(end));
     if (lacksUnit && scoreOf('g', at, at + 1) > FAINT_UNIT) characters[--end] = 'g';
-    const lacksMark = !/[.,]/.test(digits);
-    if (lacksMark && scoreOf('.', glyphs[end - 3].at + 1, glyphs[end - 2].at) > FAINT_MARK) characters[end - 3] += '.';
+    const decimals = HOURS_ALONE.test(plain.slice(end)) ? 1 : 2;
+    if (!/[.,]/.test(digits) && end - start > decimals) restoreMark(end - decimals);
   }
 
   const digitScores = glyphs.filter(({ character }) => /\d/.test(character)).map(({ score }) => score);

@@ -1,6 +1,6 @@
 // PP-OCRv4 on ONNX Runtime. The libraries arrive as arguments, so Node and the browser's worker run the same code.
 import { decodeLine } from './decode.mjs';
-import { cutOut, distance, turnClockwise } from './pixels.mjs';
+import { asInkOnPaper, cutOut, distance, turnClockwise } from './pixels.mjs';
 
 const LINE_HEIGHT = 48;
 const DETECTOR_STEP = 32;
@@ -9,14 +9,15 @@ const MARGIN = 0.2;
 
 const toDetectorSize = (side) => Math.max(1, Math.round(side / DETECTOR_STEP)) * DETECTOR_STEP;
 
-function withMargin([topLeft, topRight, bottomRight, bottomLeft], margin) {
-  const pushed = (corner, opposite) => corner.map((value, axis) => value + (value - opposite[axis]) * margin);
-  return [
-    pushed(topLeft, bottomLeft),
-    pushed(topRight, bottomRight),
-    pushed(bottomRight, topRight),
-    pushed(bottomLeft, topLeft),
-  ];
+/** Grows a box by shares of its height: `margin` above and below, and `reach` at each end. */
+function grown(corners, margin, reach = 0) {
+  const [topLeft, , , bottomLeft] = corners;
+  const [downX, downY] = [bottomLeft[0] - topLeft[0], bottomLeft[1] - topLeft[1]];
+  return corners.map(([x, y], index) => {
+    const down = index < 2 ? -margin : margin;
+    const across = index % 3 === 0 ? -reach : reach;
+    return [x + down * downX + across * downY, y + down * downY - across * downX];
+  });
 }
 
 /** Loads the models. Resolves to a function that opens a picture for `searchScreen`. */
@@ -27,12 +28,13 @@ export async function loadEngine({ ort, paddle, detectionModel, recognitionModel
   const detector = new paddle.DetectionService(ort, detection, {
     channelOrder: 'bgr',
     limitType: 'resize_long',
-    boxScoreThreshold: 0.5,
+    textPixelThreshold: 0.25,
+    boxScoreThreshold: 0.4,
     unclipRatio: 1.8,
   });
   const alphabet = ['', ...dictionary.split('\n'), ' '];
 
-  async function findBoxes(picture, { x, y, width, height }, scale) {
+  async function findBoxes(picture, { x, y, width, height }, { scale, asPhotographed }) {
     const size = { width: toDetectorSize(width * scale), height: toDetectorSize(height * scale) };
     const corners = [
       [x, y],
@@ -40,17 +42,18 @@ export async function loadEngine({ ort, paddle, detectionModel, recognitionModel
       [x + width, y + height],
       [x, y + height],
     ];
-    const image = paddle.normalizeInputToRgb(cutOut(picture, corners, size));
+    const cut = cutOut(picture, corners, size);
+    const image = paddle.normalizeInputToRgb(asPhotographed ? cut : asInkOnPaper(cut));
     const boxes = await detector.run(image, { maxSideLength: Math.max(size.width, size.height) });
     const inPicture = (point) => [
       x + ((point.x + 0.5) * width) / size.width,
       y + ((point.y + 0.5) * height) / size.height,
     ];
-    return boxes.map(({ points }) => withMargin(points.map(inPicture), -MARGIN / (1 + 2 * MARGIN)));
+    return boxes.map(({ points }) => grown(points.map(inPicture), -MARGIN / (1 + 2 * MARGIN)));
   }
 
-  async function readBox(picture, box, { stretch = 1, margin = MARGIN, contrast = 1 } = {}) {
-    const corners = withMargin(box, margin);
+  async function readBox(picture, box, { stretch = 1, margin = MARGIN, reach = 0, contrast = 1 } = {}) {
+    const corners = grown(box, margin, reach);
     const shape = distance(corners[0], corners[1]) / Math.max(1, distance(corners[0], corners[3]));
     const width = Math.round(LINE_HEIGHT * Math.max(0.5, stretch * shape));
     const tones = paddle.normalizeInputToRgb(cutOut(picture, corners, { width, height: LINE_HEIGHT })).tensor({
@@ -71,7 +74,7 @@ export async function loadEngine({ ort, paddle, detectionModel, recognitionModel
         for (let turn = 0; turn < quarterTurns; turn++) picture = turnClockwise(picture);
         return { width: picture.width, height: picture.height };
       },
-      findBoxes: (region, scale) => findBoxes(picture, region, scale),
+      findBoxes: (region, look) => findBoxes(picture, region, look),
       readBox: (box, look) => readBox(picture, box, look),
     };
   };

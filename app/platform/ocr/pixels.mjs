@@ -2,6 +2,9 @@
 
 /** A larger picture is shrunk to this long side as it is decoded. */
 export const LONGEST_SIDE = 3200;
+const BACKGROUND_RADIUS = 7;
+const INK_GAIN = 2.8;
+const NOISE = 3;
 
 export const distance = ([ax, ay], [bx, by]) => Math.hypot(bx - ax, by - ay);
 
@@ -47,4 +50,50 @@ export function cutOut(picture, [topLeft, topRight, , bottomLeft], { width, heig
     }
   }
   return { width, height, data: new Uint8ClampedArray(tones) };
+}
+
+/** The mean of the square around each value, from running sums. */
+function localMeans(values, width, height, radius) {
+  const sums = new Float64Array((width + 1) * (height + 1));
+  for (let y = 0; y < height; y++) {
+    let rowSum = 0;
+    for (let x = 0; x < width; x++) {
+      rowSum += values[y * width + x];
+      sums[(y + 1) * (width + 1) + x + 1] = sums[y * (width + 1) + x + 1] + rowSum;
+    }
+  }
+  const means = new Float32Array(width * height);
+  for (let y = 0; y < height; y++) {
+    const top = Math.max(0, y - radius);
+    const bottom = Math.min(height, y + radius + 1);
+    for (let x = 0; x < width; x++) {
+      const left = Math.max(0, x - radius);
+      const right = Math.min(width, x + radius + 1);
+      const upToBottom = sums[bottom * (width + 1) + right] - sums[bottom * (width + 1) + left];
+      const upToTop = sums[top * (width + 1) + right] - sums[top * (width + 1) + left];
+      means[y * width + x] = (upToBottom - upToTop) / ((bottom - top) * (right - left));
+    }
+  }
+  return means;
+}
+
+/**
+ * Redraws an RGB image in gray, as dark ink on white paper. The detector misses dim text on a noisy ground.
+ * Ink is whichever of light and dark is the rarer nearby, so light and dark panels can share a picture.
+ */
+export function asInkOnPaper({ width, height, data }) {
+  const grays = new Float32Array(width * height).map(
+    (_, at) => (data[3 * at] + 2 * data[3 * at + 1] + data[3 * at + 2]) / 4,
+  );
+  const ground = localMeans(grays, width, height, BACKGROUND_RADIUS);
+  const relief = grays.map((gray, at) => gray - ground[at]);
+  // Over a wider square, the two sides of a panel's edge cancel out.
+  const skew = localMeans(
+    relief.map((value) => value * value * value),
+    width,
+    height,
+    3 * BACKGROUND_RADIUS,
+  );
+  const paper = relief.map((value, at) => 255 - INK_GAIN * (value * Math.sign(skew[at]) - NOISE));
+  return { width, height, data: new Uint8ClampedArray(paper) };
 }

@@ -1,6 +1,16 @@
-import { findCuraCard, findLoneFigure, findProfileTimes, findSendDialog } from './cards';
-import { drop, indent, lowest, sum } from './geometry';
+import {
+  findCuraCard,
+  findLoneFigure,
+  findProfileTimes,
+  findResinPanel,
+  findSendDialog,
+  findTimeAboveSaveButton,
+} from './cards';
+import { drop, gap, indent, lowest, NEXT_ROW, standsUnder, sum } from './geometry';
+import { matchLabel } from './labels';
 import { isFeatureRow, ofKind, shows, withRole } from './layout';
+import { fold } from './text';
+import { hasTwoDecimals } from './weights';
 
 const CAPTIONS = { modelTime: 'model only', stealthMode: 'stealth mode', plate: 'one plate' };
 const TOTAL_ROLES = ['totalTime', 'normalMode', 'printTime', 'total'];
@@ -25,7 +35,10 @@ const fromFigure = (figure, more) => ({
   doubtful: figure.flawed,
   ...more,
 });
+const secondsIn = (times) => sum(times.map(({ seconds }) => seconds));
 const agree = (a, b) => Math.abs(a.seconds - b.seconds) < Math.max(a.precision, b.precision);
+const suitsStealth = (normal, stealth) =>
+  stealth.seconds >= 0.98 * normal.seconds && stealth.seconds <= 1.6 * normal.seconds;
 
 function timesOn(screen) {
   // Only a label tells a length of time such as 02:15 from the time of day.
@@ -38,9 +51,13 @@ function timesOn(screen) {
       flawed: !/^\d+(:[0-5]\d){2}$/.test(clock.digits),
     };
   });
-  return [...ofKind(screen.figures, 'time'), ...clocks].filter(
-    ({ isNegative, seconds }) => !isNegative && seconds >= 0,
-  );
+  const written = ofKind(screen.figures, 'time');
+  // The s of a few seconds is often read as a 5.
+  const seconds = withRole(ofKind(screen.figures, 'number'), 'normalMode', 'stealthMode', 'prepareTime')
+    .filter((figure) => /^[1-5]?\d5$/.test(figure.digits) && gap(figure.label, figure) < 10)
+    .filter((figure) => !written.some(({ label }) => label === figure.label))
+    .map((figure) => ({ ...figure, seconds: Number(figure.digits.slice(0, -1)), precision: 1, flawed: true }));
+  return [...written, ...clocks, ...seconds].filter(({ isNegative, seconds }) => !isNegative && seconds >= 0);
 }
 
 /** The times that add up to the total: preparation and model, or every plate. */
@@ -53,26 +70,36 @@ function partsOf(times) {
 function addsUp(parts, total) {
   // A timelapse puts the total a few seconds off its parts.
   const rounding = Math.max(total.precision, sum(parts.map(({ precision }) => precision))) + 3;
-  return parts.length > 0 && Math.abs(sum(parts.map(({ seconds }) => seconds)) - total.seconds) <= rounding;
+  return parts.length > 0 && Math.abs(secondsIn(parts) - total.seconds) <= rounding;
 }
 
 /** PrusaSlicer's legend names the mode in its heading, and calls either time "Total". */
 const isStealthLegend = (total, { lines }) =>
   total.role === 'total' &&
-  lines.some(({ text }) => /\[\s*(stealth|silen|mod\S+ silen|stille|tryb st|tich|静音|隐身)/i.test(text));
+  lines.some(({ text }) => text.includes('[') && matchLabel(fold(text.split('[')[1]))?.role === 'stealthMode');
+
+/** Times whose label may mean the total, the likeliest first. Recipes and journeys have a total time too. */
+function labelledTimes(times, screen) {
+  const showsAll = (...roles) => roles.every((role) => shows(screen, role));
+  const isResin = shows(screen, 'resin') || showsAll('volume', 'weight', 'cost');
+  const measuresFilament = ['length', 'weight'].every((kind) => ofKind(screen.figures, kind).some(hasTwoDecimals));
+  if (!isResin && !measuresFilament && !shows(screen, ...SLICER_ROLES)) return [];
+  const takesPlainLabel = isResin || shows(screen, 'totalFilament', 'filament', 'usedFilament');
+  return [...TOTAL_ROLES, ...(takesPlainLabel ? ['time'] : [])]
+    .flatMap((role) => withRole(times, role))
+    .filter((time) => time.role === 'totalTime' || !isFeatureRow(time, screen));
+}
+
+function clashesWithNeighbors(total, times, screen) {
+  const [stealth] = withRole(times, 'stealthMode');
+  if (stealth) return !suitsStealth(total, stealth);
+  // A label with no time of its own means that the rows may be paired one off.
+  const neighbor = total.role === 'normalMode' ? 'stealthMode' : 'modelTime';
+  return shows(screen, neighbor) && withRole(times, neighbor).length === 0;
+}
 
 function labelledTotal(times, screen) {
-  const isSlicer = shows(screen, ...SLICER_ROLES);
-  const isResin =
-    shows(screen, 'resin') || (shows(screen, 'volume') && shows(screen, 'weight') && shows(screen, 'cost'));
-  // Recipes have a total time too, but do not write it as 2h15m.
-  const candidates = [
-    ...TOTAL_ROLES,
-    ...(isResin || shows(screen, 'totalFilament', 'filament', 'usedFilament') ? ['time'] : []),
-  ]
-    .flatMap((role) => withRole(times, role))
-    .filter((time) => isSlicer || isResin)
-    .filter((time) => time.role === 'totalTime' || !isFeatureRow(time, screen));
+  const candidates = labelledTimes(times, screen);
   if (candidates.length === 0) return null;
 
   const parts = partsOf(times);
@@ -83,19 +110,17 @@ function labelledTotal(times, screen) {
   const rivals = candidates.filter((time) => time !== best);
   const proven =
     addsUp(parts, best) || [...rivals, ...withRole(times, 'stealthMode')].some((time) => agree(time, best));
-  const partSum = sum(parts.map(({ seconds }) => seconds));
   const hasAllParts = withRole(parts, 'prepareTime').length > 0 || withRole(parts, 'plate').length > 1;
-  const [stealth] = withRole(times, 'stealthMode');
   const isContradicted =
     hasAllParts ||
-    partSum > best.seconds ||
+    secondsIn(parts) > best.seconds ||
     rivals.some(({ role }) => role === best.role) ||
-    (stealth && (stealth.seconds < 0.9 * best.seconds || stealth.seconds > 2 * best.seconds));
+    clashesWithNeighbors(best, times, screen);
   return fromFigure(best, {
     proven,
-    doubtful: isStealthLegend(best, screen) || (!proven && (best.flawed || Boolean(isContradicted))),
+    doubtful: isStealthLegend(best, screen) || (!proven && (best.flawed || isContradicted)),
     alternatives: [
-      ...(hasAllParts && !proven ? [{ seconds: partSum, caption: 'parts added up' }] : []),
+      ...(hasAllParts && !proven ? [{ seconds: secondsIn(parts), caption: 'parts added up' }] : []),
       ...rivals.map((time) =>
         fromFigure(time, { caption: isStealthLegend(time, screen) ? CAPTIONS.stealthMode : 'also shown' }),
       ),
@@ -111,42 +136,38 @@ function totalFromParts(times, screen) {
     if (parts.length === 0 || !shows(screen, 'heading')) return null;
     return parts.length === 1
       ? fromFigure(parts[0])
-      : { seconds: sum(parts.map(({ seconds }) => seconds)), figure: parts[0], covers: parts, doubtful: true };
+      : { seconds: secondsIn(parts), figure: parts[0], covers: parts, doubtful: true };
   }
-  const under = times.filter(
-    (time) => drop(model, time) > 0.4 && drop(model, time) < 2.1 && Math.abs(indent(model, time)) < 3,
-  );
+  const under = times.filter((time) => standsUnder(model, time, NEXT_ROW, 3));
   const total = lowest(under, (time) => drop(model, time));
   if (total) return fromFigure(total, { label: null, proven: addsUp(parts, total), doubtful: !addsUp(parts, total) });
-  return fromFigure(model, { seconds: sum(parts.map(({ seconds }) => seconds)), covers: parts, doubtful: true });
+  return fromFigure(model, { seconds: secondsIn(parts), covers: parts, doubtful: true });
 }
 
 /** PrusaSlicer lists the normal time first under its heading, whether or not the mode's name can be read. */
 function timeUnderHeading(times, screen) {
-  const isUnder = (time) => (heading) =>
-    drop(heading, time) > 0.4 && drop(heading, time) < 2.1 && indent(heading, time) > -1 && indent(heading, time) < 18;
+  const isUnder = (time) => (heading) => standsUnder(heading, time, NEXT_ROW, 18) && indent(heading, time) > -1;
   const unnamed = withRole(times, null).filter((time) => !isFeatureRow(time, screen));
   const [stealth] = withRole(times, 'stealthMode');
-  const aboveStealth = stealth && unnamed.find((time) => isUnder(stealth)(time) && indent(time, stealth) < 1);
+  const aboveStealth = stealth && unnamed.find((time) => standsUnder(time, stealth, NEXT_ROW, 1));
   if (aboveStealth)
-    return fromFigure(aboveStealth, {
-      doubtful: aboveStealth.flawed || Math.abs(stealth.seconds / aboveStealth.seconds - 1.1) > 0.11,
-    });
+    return fromFigure(aboveStealth, { doubtful: aboveStealth.flawed || !suitsStealth(aboveStealth, stealth) });
   const first =
     lowest(
-      unnamed.filter((time) => withRole(screen.words, 'printTime', 'heading').some(isUnder(time))),
+      unnamed.filter((time) => withRole(screen.words, 'printTime', 'heading', 'firstLayer').some(isUnder(time))),
       ({ y }) => y,
     ) ?? stealth;
   return first ? fromFigure(first, { doubtful: true }) : null;
 }
 
 function cardTime(_times, screen) {
-  const card = [findCuraCard(screen), findSendDialog(screen)].find((each) => each?.time);
+  const card = [findCuraCard(screen), findSendDialog(screen), findResinPanel(screen)].find((each) => each?.time);
   return card ? fromFigure(card.time, { label: null, doubtful: card.time.flawed || !card.isCertain }) : null;
 }
 
 function unlabelledTime(_times, screen) {
-  const [time = findLoneFigure('time', screen), ...profiles] = findProfileTimes(screen);
+  const [time = findTimeAboveSaveButton(screen) ?? findLoneFigure('time', screen), ...profiles] =
+    findProfileTimes(screen);
   const alternatives = profiles.map((profile) => fromFigure(profile, { caption: 'other profile', label: null }));
   return time ? fromFigure(time, { doubtful: true, alternatives }) : null;
 }

@@ -1,7 +1,7 @@
-import { findCuraCard, findLoneFigure, findSendDialog } from './cards';
+import { findCuraCard, findLoneFigure, findResinPanel, findSendDialog } from './cards';
 import { readFilamentTable } from './filamentTable';
-import { drop, gap, indent } from './geometry';
-import { isBeside, isFeatureRow, ofKind, shows, withRole } from './layout';
+import { drop, gap, indent, lowest } from './geometry';
+import { follows, isBeside, isFeatureRow, ofKind, shows, withRole } from './layout';
 import { readSlicedInfo } from './slicedInfo';
 import { densityCheck, lengthFor, settleWeight, sumCheck } from './weights';
 
@@ -9,13 +9,10 @@ import { densityCheck, lengthFor, settleWeight, sumCheck } from './weights';
 function figureFor(role, screen) {
   const figures = withRole(screen.figures, role).filter((figure) => !isFeatureRow(figure, screen));
   const isWeightLabel = ['totalFilament', 'modelFilament', 'weight'].includes(role);
-  const bare = ofKind(figures, 'number').filter(
-    (figure) =>
-      figure.digits.length > 2 &&
-      gap(figure.label, figure) < 12 &&
-      (ofKind(figures, 'length').some((length) => length.x < figure.x && isBeside(length, figure, 3)) ||
-        (isWeightLabel && figures.length <= 2)),
-  );
+  const followsLength = (figure) => ofKind(figures, 'length').some((length) => follows(length, figure, 3));
+  const bare = ofKind(figures, 'number')
+    .filter((figure) => figure.digits.length > 2 && gap(figure.label, figure) < 12)
+    .filter((figure) => followsLength(figure) || (isWeightLabel && figures.length <= 2));
   return ofKind(figures, 'weight')[0] ?? bare.sort((a, b) => b.x - a.x)[0];
 }
 
@@ -23,8 +20,11 @@ function labelledWeight(role, screen, decimalMark) {
   const settle = (figure, sums) => {
     if (!figure) return null;
     const amount = role === 'weight' ? ofKind(screen.figures, 'volume')[0] : lengthFor(figure, screen);
-    const weight = settleWeight(figure, decimalMark, { density: densityCheck(amount), sums });
-    return weight && { ...weight, label: figure.label.name };
+    const weight = settleWeight({ ...figure, isResin: amount?.kind === 'volume' }, decimalMark, {
+      density: densityCheck(amount),
+      sums,
+    });
+    return weight && { ...weight, figure, label: figure.label.name };
   };
   const model = settle(figureFor('modelFilament', screen));
   const isModelSound = model && !model.doubtful;
@@ -37,9 +37,12 @@ function labelledWeight(role, screen, decimalMark) {
   const isVague =
     role === 'filament' && !lengthFor(total.figure, screen) && ofKind(screen.figures, 'time').length === 0;
   if (isVague && (total.figure.unit === 'kg' || screen.words.some((word) => !word.role))) return null;
+  const clashesWithModel = model
+    ? isModelSound && model.grams > total.grams
+    : role === 'totalFilament' && shows(screen, 'modelFilament');
   return {
     ...total,
-    doubtful: total.doubtful || isVague || rivals.length > 0 || Boolean(isModelSound && model.grams > total.grams),
+    doubtful: total.doubtful || isVague || rivals.length > 0 || clashesWithModel,
     withPurge: Boolean(isModelSound && model.grams < total.grams) || shows(screen, 'wipeTower'),
     alternatives: [
       ...(model ? [{ ...model, caption: 'model only' }] : []),
@@ -55,6 +58,11 @@ function plainWeight(screen, decimalMark) {
   const isResin =
     shows(screen, 'volume') && (shows(screen, 'resin') || (shows(screen, 'time') && shows(screen, 'cost')));
   return isResin || shows(screen, 'printTime') ? labelledWeight('weight', screen, decimalMark) : null;
+}
+
+function resinWeight(screen, decimalMark) {
+  const panel = findResinPanel(screen);
+  return panel && settleWeight(panel.weight, decimalMark, { density: densityCheck(panel.volume) });
 }
 
 function curaWeight(screen, decimalMark) {
@@ -86,17 +94,26 @@ function dialogWeight(screen, decimalMark) {
   return weight && { ...weight, doubtful: weight.doubtful || !dialog.isCertain };
 }
 
-/** Where the total's label is unreadable, it is the row above the model's filament. */
-function weightAboveModel(screen, decimalMark) {
-  const model = figureFor('modelFilament', screen);
-  const figure =
-    model &&
-    ofKind(withRole(screen.figures, null), 'weight').find(
-      (each) => drop(each, model) > 0.4 && drop(each, model) < 2.1 && Math.abs(indent(each, model)) < 2,
-    );
-  const weight = figure && settleWeight(figure, decimalMark, { density: densityCheck(lengthFor(figure, screen)) });
+/** Where its label is unreadable, the total is the first weight in the footer that ends with the times. */
+function footerWeight(screen, decimalMark) {
+  const [modelTime] = withRole(screen.words, 'modelTime');
+  const isInFooter = (length) =>
+    drop(length, modelTime) > 0.5 &&
+    drop(length, modelTime) < 7.5 &&
+    indent(modelTime, length) > 2 &&
+    indent(modelTime, length) < 18;
+  const lengths =
+    modelTime && !shows(screen, 'changes', 'model') ? ofKind(screen.figures, 'length').filter(isInFooter) : [];
+  const length = lowest(lengths, ({ y }) => y);
+  if (!length || lengths.length > 2 || length.role === 'modelFilament' || isFeatureRow(length, screen)) return null;
+  const figure = ofKind(screen.figures, 'weight', 'number').find((each) => follows(length, each, 4));
+  const weight = figure && settleWeight(figure, decimalMark, { density: densityCheck(length) });
   return weight && { ...weight, doubtful: true };
 }
+
+/** A printer's own display: `Material PLA/202 g/67.61 m`. */
+const materialWeight = (screen, decimalMark) =>
+  shows(screen, 'printTime') && labelledWeight('material', screen, decimalMark);
 
 /** Bambu Studio's Summary: `Total 12.34 m / 36.80 g`. */
 function summaryWeight(screen, decimalMark) {
@@ -120,11 +137,13 @@ const SOURCES = [
   readFilamentTable,
   summaryWeight,
   byLabel('filament'),
+  materialWeight,
   byLabel('usedFilament'),
   plainWeight,
+  resinWeight,
   curaWeight,
   dialogWeight,
-  weightAboveModel,
+  footerWeight,
   loneWeight,
 ];
 

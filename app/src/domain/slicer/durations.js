@@ -75,6 +75,19 @@ const mend = (text) =>
     return before + digits + time.slice(-1).replace('5', 's');
   });
 
+/** Whether a stray figure or unit stands against a time, as when one of its terms is misread. */
+function hasLooseEnd({ start, end, inWords }, text) {
+  const [before, after] = [text.slice(0, start), text.slice(end)];
+  if (!inWords) return /\d[^\d\s:+]{0,2}$|(^|[^a-z])[a-z]?[dhm]$/.test(before) || /^\d/.test(after);
+  const [, word = ''] = /([a-z]+|小时|[天日]) ?$/.exec(before) ?? [];
+  return (
+    /\d ?[^\d\s:+]{0,8} ?$/.test(before) ||
+    /^ ?\d/.test(after) ||
+    unitOfWord(word) >= 0 ||
+    unitOfWord(word.slice(1)) >= 0
+  );
+}
+
 /** Every length of time in a folded text. A `flawed` one was mended, or is not as a slicer writes it. */
 export function findDurations(text) {
   const mended = mend(text);
@@ -93,5 +106,10 @@ export function findDurations(text) {
       .slice(start, end)
       .split('')
       .some((letter, at) => letter !== 'o' && letter !== mended[start + at]);
-  return runs.map(toDuration).map((duration) => ({ ...duration, flawed: duration.flawed || wasGuessed(duration) }));
+  return runs.map(toDuration).map((duration) => ({
+    ...duration,
+    flawed: duration.flawed || wasGuessed(duration) || hasLooseEnd(duration, text),
+    // A printer counts down with a minus sign.
+    isNegative: /(^|\s)-$/.test(text.slice(0, duration.start)),
+  }));
 }

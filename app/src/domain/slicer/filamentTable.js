@@ -27,9 +27,14 @@ function findHeaders({ words, figures }) {
     role === 'model' || COLUMN_NAMES.some((name) => name.role === 'model' && letters.includes(name.letters));
   const hasValue = (word) => ofKind(figures, 'weight', 'length', 'time').some(({ label }) => label === word);
   return words
-    .filter((word) => namesModel(word) && word.role !== 'modelTime' && !hasValue(word))
+    .filter(
+      (word) =>
+        namesModel(word) && word.role !== 'modelTime' && (['model', 'columns'].includes(word.role) || !hasValue(word)),
+    )
     .map((model) => {
-      const row = words.filter((word) => sameRow(model, word) && gap(model, word) < 26 && gap(word, model) < 14);
+      const row = words.filter(
+        (word) => Math.abs(drop(model, word)) < 0.8 && gap(model, word) < 26 && gap(word, model) < 14,
+      );
       const naming = (role) => row.filter((word) => columnsIn(word).includes(role));
       return {
         model,
@@ -69,7 +74,7 @@ function findCells(header, footer, screen) {
 }
 
 /** Each cell joins the row of its nearest neighbor on the left, which follows a row through any perspective. */
-function intoRows(cells, { model }) {
+function intoRows(cells) {
   const rows = [];
   for (const cell of [...cells].sort((a, b) => a.x - b.x)) {
     const offset = (row) => Math.abs(drop(last(row), cell));
@@ -80,86 +85,86 @@ function intoRows(cells, { model }) {
     if (row) row.push(cell);
     else rows.push([cell]);
   }
-  return rows.sort(
-    (a, b) => drop(model, a[0]) * (model.height + a[0].height) - drop(model, b[0]) * (model.height + b[0].height),
-  );
+  return rows.sort((a, b) => drop(last(b), last(a)));
+}
+
+/** Every cell has two decimals. A part may be mended on that ground alone, since the sum then tests it. */
+const asPart = (weight) => ({
+  ...weight,
+  ...(weight.step === 1 && weight.otherReadings[0] && { ...weight.otherReadings[0], doubtful: true }),
+});
+
+function endsUnderTotal(row, { total, hasExtras }) {
+  if (!total?.box) return Boolean(total) || !hasExtras;
+  const rightEdge = (token) => ({ ...token, x: rightOf(token), width: 0 });
+  return indent(rightEdge(total), rightEdge(last(row))) > -1.5 - 0.1 * drop(total, last(row));
+}
+
+const addedUp = (weights) => roundGrams(sum(weights.map(({ grams }) => grams)));
+
+function fromCorner({ corner, parts, spools }, mayHaveMoreRows) {
+  const addends = [parts, spools].filter(({ length }) => length > 1);
+  const failedSums = corner.proven ? [] : addends;
+  return {
+    ...corner,
+    doubtful: corner.doubtful || failedSums.length > 0 || mayHaveMoreRows,
+    colors: spools.length > 1 && sumCheck(spools)(corner) ? spools.map(({ grams }) => grams) : [],
+    alternatives: [
+      ...parts.slice(0, 1).map((model) => ({ ...model, caption: 'model only', label: 'Model' })),
+      ...failedSums.map((weights) => ({ grams: addedUp(weights), caption: 'parts added up' })),
+    ],
+  };
+}
+
+/** OrcaSlicer's table for all plates has no Total row, so its spools are added up. */
+function fromSpools({ corner, parts, spools }, lostTotalRow) {
+  const all = [...spools, corner];
+  return {
+    grams: addedUp(all),
+    figure: corner.figure,
+    covers: all.map(({ figure }) => figure),
+    proven: all.every(({ proven }) => proven),
+    doubtful: lostTotalRow || all.some(({ doubtful, proven }) => doubtful || (parts.length > 0 && !proven)),
+    colors: all.map(({ grams }) => grams),
+  };
+}
+
+/** The bottom right weight, the `parts` in its row, and the totals of the `spools` above it. */
+function weigh(rows, settle) {
+  const partsOf = (row) => row.slice(0, -1).map((cell) => asPart(settle(cell)));
+  const totalOf = (row, above = []) =>
+    settle(last(row), [partsOf(row), above].filter(({ length }) => length > 1).map(sumCheck));
+  const spools = rows.slice(0, -1).map((row) => asPart(totalOf(row)));
+  return { corner: totalOf(last(rows), spools), parts: partsOf(last(rows)), spools };
 }
 
 function readTable(header, screen, decimalMark) {
   const footer = findFooter(header, screen);
   const settle = (cell, sums) =>
     settleWeight(cell, decimalMark, { density: densityCheck(lengthFor(cell, screen)), sums });
-  const rows = intoRows(
-    findCells(header, footer, screen).filter((cell) => settle(cell)),
-    header,
-  );
+  const rows = intoRows(findCells(header, footer, screen).filter((cell) => settle(cell)));
   if (rows.length === 0) return null;
 
-  const partsOf = (row) => row.slice(0, -1).map((cell) => settle(cell));
-  const totalOf = (row, ...sums) =>
-    settle(last(row), [row.length > 2 && sumCheck(partsOf(row)), ...sums].filter(Boolean));
-  const hasColumns = Boolean(header.total) || header.hasExtras;
   const bottom = last(rows);
-  const spools = rows.slice(0, -1).map((row) => totalOf(row));
-  const columnSum = spools.length > 1 ? sumCheck(spools) : null;
-  const corner = totalOf(bottom, columnSum);
-  const reachesTotal = (row) =>
-    header.total
-      ? !header.total.box ||
-        gap(last(row), { ...header.total, x: rightOf(header.total), width: 0 }) +
-          ((header.total.y - last(row).y) * header.total.slope) / header.total.height <
-          1.2
-      : !hasColumns;
+  const weights = weigh(rows, settle);
+  const isSumOf = (addends) => addends.length > 1 && sumCheck(addends)(weights.corner);
   // Without its last column the table is cut off, and shows only parts.
-  if (!reachesTotal(bottom) && !(bottom.length > 2 && sumCheck(partsOf(bottom))(corner))) return null;
+  if (!endsUnderTotal(bottom, header) && !isSumOf(weights.parts)) return null;
 
-  const totalLabel = withRole(screen.words, 'total').find(
-    (word) =>
-      word.x < bottom[0].x &&
-      drop(header.model, word) > 1 &&
-      drop(word, bottom[0]) > -0.6 &&
-      drop(word, bottom[0]) < 1.7,
+  const totalLabels = withRole(screen.words, 'total').filter(
+    (word) => word.x < bottom[0].x && drop(header.model, word) > 1 && (!footer || drop(footer, word) < -0.5),
   );
-  const label = (totalLabel ?? (hasColumns ? header.total : header.model))?.name;
-  const shared = { label: hasColumns || totalLabel ? (label ?? 'Total') : 'Model', withPurge: header.hasExtras };
-
-  if (rows.length === 1 || totalLabel || columnSum?.(corner)) {
-    const canBeChecked = bottom.length > 2 || spools.length > 1;
-    const sumOf = (parts) =>
-      parts.length > 1 && !corner.proven
-        ? [{ grams: roundGrams(sum(parts.map(({ grams }) => grams))), caption: 'parts added up' }]
-        : [];
-    return {
-      ...corner,
-      ...shared,
-      doubtful:
-        corner.doubtful ||
-        (canBeChecked && !corner.proven) ||
-        (rows.length === 1 && !totalLabel && (!footer || drop(bottom[0], footer) > 2.6)),
-      colors: columnSum?.(corner) ? spools.map(({ grams }) => grams) : [],
-      alternatives: [
-        ...(bottom.length > 1 ? [{ ...settle(bottom[0]), caption: 'model only', label: 'Model' }] : []),
-        ...sumOf(partsOf(bottom)),
-        ...sumOf(spools),
-      ],
-    };
-  }
-  if (!footer) return null;
-
-  // OrcaSlicer's table for all plates has no Total row. Every other table of several spools has one.
-  const colors = [...spools, corner];
-  const lostTotalRow =
-    footer.role === 'changes' ||
-    withRole(screen.words, 'total').some((word) => drop(header.model, word) > 1 && drop(footer, word) < -0.5);
-  return {
-    ...shared,
-    grams: roundGrams(sum(colors.map(({ grams }) => grams))),
-    figure: corner.figure,
-    covers: colors.map(({ figure }) => figure),
-    proven: colors.every(({ proven }) => proven),
-    doubtful: lostTotalRow || colors.some(({ doubtful, proven }) => doubtful || (hasColumns && !proven)),
-    colors: colors.map(({ grams }) => grams),
+  const totalLabel = totalLabels.find((word) => drop(word, bottom[0]) > -0.6 && drop(word, bottom[0]) < 1.7);
+  const about = {
+    label:
+      withRole([totalLabel ?? header.total ?? header.model], 'total', 'model')[0]?.name ??
+      (header.total ? 'Total' : 'Model'),
+    withPurge: header.hasExtras,
   };
+  const endsAtFooter = Boolean(footer) && drop(bottom[0], footer) < 3;
+  if (totalLabel || isSumOf(weights.spools)) return { ...fromCorner(weights, false), ...about };
+  if (rows.length === 1) return { ...fromCorner(weights, !endsAtFooter || totalLabels.length > 0), ...about };
+  return footer && { ...fromSpools(weights, footer.role === 'changes' || totalLabels.length > 0), ...about };
 }
 
 /** The table's grand total with each spool's share, or null when there is no table or only part of one. */

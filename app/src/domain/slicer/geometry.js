@@ -45,6 +45,12 @@ export const indent = (a, b) => inHeights(leftOf(b) - leftOf(a) + (b.y - a.y) * 
 
 export const sameRow = (a, b) => Math.abs(drop(a, b)) < 0.5;
 
+/** Whether `b` is in a lower row than `a`, by less than `depth`, and starts within `offset` of the same column. */
+export const standsUnder = (a, b, depth, offset) =>
+  drop(a, b) > 0.4 && drop(a, b) < depth && Math.abs(indent(a, b)) < offset;
+
+export const NEXT_ROW = 2.1;
+
 /** A recognition result for the same picture at another size. */
 export function resized(result, { width, height }) {
   const scale = (value) => Math.round((value * width) / result.width);

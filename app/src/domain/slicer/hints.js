@@ -24,7 +24,7 @@ const HINTS = [
     time: 'The printing time is in Sliced Info, at the bottom right of PrusaSlicer.',
   },
   {
-    knows: findCuraCard,
+    knows: (screen) => findCuraCard(screen) || shows(screen, 'saveToDisk'),
     weight: 'Cura shows the weight under the time, at the bottom right after slicing.',
     time: 'Cura shows the time above the weight, at the bottom right after slicing.',
   },

@@ -17,9 +17,9 @@ const ENTRIES = Object.entries(LABELS).flatMap(([role, names]) =>
     return { role, name, letters, slips: allowedSlips(letters), withoutKana: letters.replace(KANA, '') };
   }),
 );
-const JAPANESE = ENTRIES.filter(({ letters, withoutKana }) => withoutKana !== letters && withoutKana !== '');
+const JAPANESE = ENTRIES.filter(({ letters, withoutKana }) => withoutKana !== letters && withoutKana.length > 1);
 
-/** The known label nearest to a folded text as a whole, as `{ role, name }`, or null. */
+/** The known label nearest to a folded text as a whole, as `{ role, name, isExact }`, or null. */
 export function matchLabel(text) {
   const letters = lettersOf(text);
   let best = null;
@@ -30,5 +30,5 @@ export function matchLabel(text) {
   }
   const ideographs = letters.replace(KANA_LOOKALIKES, '');
   best ??= JAPANESE.find(({ withoutKana }) => withoutKana === ideographs);
-  return best ? { role: best.role, name: best.name } : null;
+  return best ? { role: best.role, name: best.name, isExact: fewest === 0 } : null;
 }

@@ -12,8 +12,8 @@ const hasBox = ({ box }) => box?.width > 0 && box?.height > 0;
 
 function stripsOf(lines) {
   if (lines.every(({ corners }) => corners)) return stripsFromCorners(lines.map(({ corners }) => corners));
-  if (lines.every(hasBox)) return stripsFromBoxes(lines.map(({ box }) => box));
-  return stripsFromOrder(lines.map((line) => ({ text: line.text, tokens: tokensOf(line) })));
+  const tokenized = lines.map((line) => ({ ...line, tokens: tokensOf(line) }));
+  return lines.every(hasBox) ? stripsFromBoxes(tokenized) : stripsFromOrder(tokenized);
 }
 
 function place(token, line, strip) {
@@ -30,6 +30,9 @@ function place(token, line, strip) {
   return { ...token, ...strip, x, y, width, line, box: hasBox(line) ? box : null };
 }
 
+/** Being in the same row matters far more than being close. */
+export const remoteness = (label, figure) => Math.abs(drop(label, figure)) + gap(label, figure) / 25;
+
 function labelOf(figure, words) {
   const inLine = words.filter(({ line, start }) => line === figure.line && start < figure.start).pop();
   if (inLine) return inLine;
@@ -41,7 +44,7 @@ function labelOf(figure, words) {
       gap(label, figure) < FARTHEST_LABEL &&
       Math.abs(drop(label, figure)) < 0.6,
   );
-  return lowest(before, (label) => Math.abs(drop(label, figure)) + gap(label, figure) / 25) ?? null;
+  return lowest(before, (label) => remoteness(label, figure)) ?? null;
 }
 
 /** Every token on the screen with its place. Each figure has the `label` on its left, and that label's `role`. */
@@ -68,6 +71,7 @@ export const ofKind = (tokens, ...kinds) => tokens.filter(({ kind }) => kinds.in
 export const shows = (screen, ...roles) => withRole(screen.words, ...roles).length > 0;
 
 export const isBeside = (a, b, farthest) => sameRow(a, b) && Math.max(gap(a, b), gap(b, a)) < farthest;
+export const follows = (a, b, farthest) => b.x > a.x && isBeside(a, b, farthest);
 
 /** Rows for walls, infill and the like carry a percentage. */
 export const isFeatureRow = (figure, screen) =>

@@ -1,7 +1,10 @@
 const CHARACTER_WIDTH = 0.5;
 const ROW_HEIGHT = 1.2;
 
-const isLabelOnly = (tokens) => tokens.length === 1 && Boolean(tokens[0].role) && tokens[0].role !== 'heading';
+const isLabelOnly = ([label, ...rest]) =>
+  Boolean(label?.role) &&
+  label.role !== 'heading' &&
+  rest.every(({ kind }) => label.role === 'plate' && kind === 'number');
 const isFiguresOnly = (tokens) => tokens.length > 0 && tokens.every(({ kind }) => kind !== 'words');
 const isOnly = (kind, tokens) => tokens.length === 1 && tokens[0].kind === kind;
 
@@ -17,10 +20,35 @@ function valuesFrom(start, lines) {
   return values;
 }
 
+const roleOf = (line) => line?.tokens[0]?.role;
+const startsTable = (lines, index) =>
+  roleOf(lines[index]) === 'columns' || (roleOf(lines[index]) === 'filament' && roleOf(lines[index + 1]) === 'model');
+
+/** A table of spools that came cell by cell: its headings, then a row from each spool's number or from Total. */
+function tableFrom(start, lines) {
+  const rows = [[start]];
+  for (let index = start + 1; index < lines.length; index++) {
+    const { tokens } = lines[index];
+    const isHeading = rows.length === 1 && isLabelOnly(tokens) && ['model', 'extra', 'total'].includes(tokens[0].role);
+    if (!isHeading && !isFiguresOnly(tokens) && roleOf(lines[index]) !== 'total') break;
+    const startsRow = !isHeading && (rows.length === 1 || ['words', 'number'].includes(tokens[0].kind));
+    if (startsRow) rows.push([index]);
+    else rows[rows.length - 1].push(index);
+  }
+  return rows;
+}
+
 function rowsOf(lines) {
   const rows = [];
   let waiting = [];
   for (let index = 0; index < lines.length;) {
+    if (startsTable(lines, index)) {
+      const table = tableFrom(index, lines);
+      rows.push(...table);
+      index += table.flat().length;
+      waiting = [];
+      continue;
+    }
     const values = valuesFrom(index, lines);
     if (values.length === 0) {
       const { tokens } = lines[index];

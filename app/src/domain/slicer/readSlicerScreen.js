@@ -5,7 +5,7 @@ import { hintFor } from './hints';
 import { layOut } from './layout';
 
 /** Under this score from the engine, a figure is sure only when other figures prove it. */
-export const LEAST_CONFIDENCE = 0.8;
+const LEAST_CONFIDENCE = 0.8;
 const MOST_GRAMS = 10000;
 const MOST_MINUTES = 14 * 24 * 60;
 

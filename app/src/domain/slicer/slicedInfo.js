@@ -1,6 +1,6 @@
 // PrusaSlicer's "Sliced Info": the units are in the labels, and a figure in brackets includes the spool.
-import { drop, gap, indent, lowest } from './geometry';
-import { ofKind, shows, withRole } from './layout';
+import { drop, gap, lowest, NEXT_ROW, standsUnder } from './geometry';
+import { ofKind, remoteness, shows, withRole } from './layout';
 import { densityCheck, settleWeight, sumCheck } from './weights';
 
 const isBracketed = ({ line, start }) => /\d\W*[(（]\s*$/.test(line.text.slice(0, start));
@@ -8,39 +8,26 @@ const isBracketed = ({ line, start }) => /\d\W*[(（]\s*$/.test(line.text.slice(
 /** The bare figures to the right of a label, from its row down. A label of two lines has its value between them. */
 function valuesFrom(label, screen) {
   const values = ofKind(screen.figures, 'number')
-    .filter(
-      (figure) =>
-        drop(label, figure) > -0.55 && gap(label, figure) > -0.5 && gap(label, figure) < 16 && !isBracketed(figure),
-    )
-    .filter(({ digits }) => digits.length > 1);
-  const first = lowest(
-    values.filter((figure) => drop(label, figure) < 0.9 || (figure.role === 'withSpool' && drop(label, figure) < 1.5)),
-    (figure) => Math.abs(drop(label, figure)) + gap(label, figure) / 25,
-  );
+    .filter((figure) => figure.digits.length > 1 && !isBracketed(figure))
+    .filter((figure) => drop(label, figure) > -0.55 && gap(label, figure) > -0.5 && gap(label, figure) < 16);
+  const inRow = values.filter((figure) => drop(label, figure) < (figure.role === 'withSpool' ? 1.5 : 0.9));
+  const first = lowest(inRow, (figure) => remoteness(label, figure));
   if (!first) return [];
-  const below = values.filter(
-    (figure) => drop(first, figure) > 0.4 && (!figure.box || Math.abs(indent(first, figure)) < 2.5),
-  );
+  const below = values.filter((figure) => standsUnder(first, figure, Infinity, figure.box ? 2.5 : Infinity));
   return [first, ...below.sort((a, b) => a.y - b.y)].map((figure) => ({ ...figure, unitInLabel: true }));
 }
 
+/** The row for grams, known by its unit, or else by the rows that come under it. */
 function findGramsLabel({ words }) {
   const used = withRole(words, 'usedFilament');
-  const isAbove = (others) => (label) =>
-    others.some(
-      (other) => drop(label, other) > 0.4 && drop(label, other) < 2.1 && Math.abs(indent(label, other)) < 2.5,
-    );
+  const isAbove = (others, depth) => (label) => others.some((other) => standsUnder(label, other, depth, 2.5));
+  const inMeters = used.filter((label) => label.inMeters);
+  const anyInGrams = words.filter(({ inGrams, hasUnit }) => inGrams && hasUnit);
   return (
     used.find(({ inGrams }) => inGrams) ??
-    used.find(isAbove(withRole(words, 'withSpool'))) ??
-    used.find((label) =>
-      used.some(
-        (other) => other.inMeters && drop(label, other) > 0.4 && Math.abs(indent(label, other)) < 2 && !label.inMeters,
-      ),
-    ) ??
-    words
-      .filter(({ inGrams, hasUnit }) => inGrams && hasUnit)
-      .find(isAbove(withRole(words, 'withSpool', 'usedFilament')))
+    used.find(isAbove(withRole(words, 'withSpool'), NEXT_ROW)) ??
+    used.filter((label) => !label.inMeters).find(isAbove(inMeters.slice(0, 1), Infinity)) ??
+    anyInGrams.find(isAbove(withRole(words, 'withSpool', 'usedFilament'), NEXT_ROW))
   );
 }
 
@@ -50,9 +37,7 @@ export function readSlicedInfo(screen, decimalMark) {
   if (!total) return null;
 
   const lengthLabel = lowest(
-    withRole(screen.words, 'usedFilament').filter(
-      (other) => drop(label, other) > 0.5 && Math.abs(indent(label, other)) < 2,
-    ),
+    withRole(screen.words, 'usedFilament').filter((other) => standsUnder(label, other, Infinity, 2)),
     ({ y }) => y,
   );
   const extruders = below

@@ -1,4 +1,4 @@
-import { drop, gap, lowest, median, stripOf, sum } from './geometry';
+import { drop, gap, indent, lowest, median, stripOf, sum } from './geometry';
 
 const SLOPES = Array.from({ length: 81 }, (_, step) => (step % 2 ? -1 : 1) * Math.ceil(step / 2) * 0.01);
 const NEIGHBORS = 6;
@@ -24,32 +24,67 @@ const stripAt = (slope, { x, y, width, height }) => ({
   slope,
 });
 
-function neighborPairs(strips) {
-  return strips.flatMap((left, from) =>
-    strips
-      .map((right, to) => ({ from, to, across: gap(left, right), down: Math.abs(drop(left, right)) }))
-      .filter(({ to, across, down }) => to !== from && across > -0.5 && across < 16 && down < 5)
-      .sort((a, b) => a.across / 4 + a.down - (b.across / 4 + b.down))
-      .slice(0, NEIGHBORS),
-  );
+const KINDS_BESIDE = {
+  totalTime: ['time'],
+  modelTime: ['time'],
+  prepareTime: ['time'],
+  normalMode: ['time'],
+  stealthMode: ['time'],
+  totalFilament: ['length', 'weight'],
+  modelFilament: ['length', 'weight'],
+  filament: ['length', 'weight'],
+  cost: ['number'],
+};
+
+/** A label that meets the kind of value it names says more about the slope than any two lines do. */
+const worthInRow = (left, right) =>
+  left.tokens.length === 1 && KINDS_BESIDE[left.tokens[0].role]?.includes(right.tokens[0]?.kind) ? 3 : 1;
+
+/** For each strip, the indexes of the nearest others that pass a test. */
+function nearestPairs(strips, isNeighbor) {
+  const indexes = strips.map((_, index) => index);
+  return strips.map((strip) => {
+    const distanceTo = (index) => Math.abs(strips[index].x - strip.x) / 4 + Math.abs(strips[index].y - strip.y);
+    return indexes
+      .filter((index) => strips[index] !== strip && isNeighbor(strip, strips[index]))
+      .sort((a, b) => distanceTo(a) - distanceTo(b))
+      .slice(0, NEIGHBORS);
+  });
 }
 
 /**
- * Strips for upright boxes, which hide the tilt. The right slope lines up the most neighbors in rows,
+ * Strips for lines with upright boxes, which hide the tilt. The right slope lines neighbors up in rows and columns,
  * and explains why wide boxes are taller than narrow ones, which tells it from a slope that is one row off.
  */
-export function stripsFromBoxes(boxes) {
-  const stripsAt = (slope) => boxes.map((box) => stripAt(slope, box));
-  const pairs = neighborPairs(stripsAt(0));
+export function stripsFromBoxes(lines) {
+  const stripsAt = (slope) => lines.map(({ box }) => stripAt(slope, box));
+  const letterCounts = lines.map(({ text }) => text.replace(/[\u3040-\u9fff]/g, 'xx').length);
+  const level = stripsAt(0);
+  const inRows = nearestPairs(level, (a, b) => gap(a, b) > -0.5 && gap(a, b) < 16 && Math.abs(drop(a, b)) < 5);
+  const inColumns = nearestPairs(level, (a, b) => drop(a, b) > 2 && drop(a, b) < 10 && Math.abs(indent(a, b)) < 3);
   const misfit = (slope) => {
     const strips = stripsAt(slope);
+    const aligned = (pairs, offset, worthOf) =>
+      sum(
+        pairs.map((partners, index) =>
+          Math.max(
+            0,
+            ...partners.map(
+              (other) => worthOf(lines[index], lines[other]) * (1 - 2 * Math.abs(offset(strips[index], strips[other]))),
+            ),
+          ),
+        ),
+      );
     const usualHeight = median(strips.map(({ height }) => height));
     const unevenness = sum(strips.map(({ height }) => Math.min(1, Math.abs(Math.log(height / usualHeight)))));
-    const alignments = strips.map(() => 0);
-    for (const { from, to } of pairs) {
-      alignments[to] = Math.max(alignments[to], 1 - Math.abs(drop(strips[from], strips[to])) / 0.5);
-    }
-    return 2 * unevenness - sum(alignments) + Math.abs(slope);
+    // Letters are taller than they are wide.
+    const squashed = strips.filter(({ width, height }, index) => height < (1.2 * width) / letterCounts[index]).length;
+    return (
+      2 * (unevenness + squashed) -
+      aligned(inRows, drop, worthInRow) -
+      aligned(inColumns, indent, () => 0.3) +
+      5 * Math.abs(slope)
+    );
   };
   return stripsAt(lowest(SLOPES, misfit));
 }

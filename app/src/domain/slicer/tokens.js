@@ -1,6 +1,7 @@
 import { findDurations } from './durations';
 import { matchLabel } from './labels';
 import { fold, lettersOf } from './text';
+import { MATERIALS } from './vocabulary';
 
 const FIGURE = /(\d+(?:[.,:]\d+|[.,] \d\d(?= ?[gm]\b))*) ?(?:\(?(g\/cm|kg|oz|mm|ml|in|g|m|%)(?![a-z])\)?)?/g;
 const KIND_OF_UNIT = {
@@ -30,7 +31,8 @@ function describeFigure([, digits, unit = null]) {
 
 function describeWords([words]) {
   // PrusaSlicer puts the unit in the label.
-  const [, name, unit] = /^(.{2,}?)(?:\(([^(]*)|(g|m+)\)\W*)$/.exec(words)?.filter(Boolean) ?? [words, words];
+  const [, name = words, bracketed, halfBracketed] = /^(.{2,}?)(?:\(([^(]*)|(g|m+)\)\W*)$/.exec(words) ?? [];
+  const unit = bracketed ?? halfBracketed ?? '';
   const label = matchLabel(name) ?? matchLabel(words);
   const letters = lettersOf(words);
   const inGrams = unit ? /^ ?[gq]\b/.test(unit) : letters.endsWith('g');
@@ -45,26 +47,21 @@ function describeWords([words]) {
   };
 }
 
-/** Splits a line into times, figures and runs of words, each with its `kind` and its place in the text. */
-export function tokenize(line) {
-  const text = fold(line)
-    .replace(/\S*(_\S*_|\.(gcode|stl|3mf))\S*/g, (fileName) => ' '.repeat(fileName.length))
+const spaces = ({ length }) => ' '.repeat(length);
+
+/** Blanks out names of files and materials, and undoes usual misreads of units, without changing the length. */
+const tidy = (text) =>
+  text
+    .replace(/\S*(_\S*_|\.(gcode|stl|3mf))\S*/g, spaces)
+    .replace(MATERIALS, (_match, before, name, after) => before + spaces(name) + after)
     .replace(/\(9\)/g, '(g)')
     .replace(/\(mm\d/g, '(mm ')
     .replace(/\b0z\b/g, 'oz');
-  const times = findDurations(text).map((time) => ({
-    ...time,
-    kind: 'time',
-    // A printer counts down with a minus sign.
-    isNegative: /(^|\s)-$/.test(text.slice(0, time.start)),
-    // A stray figure against it may be a term whose unit was misread.
-    flawed:
-      time.flawed ||
-      (time.inWords ? /\d ?[^\d\s:+]{0,8} ?$/ : /\d[^\d\s:+]{0,2}$|(^|[^a-z])[a-z]?[hd]$/).test(
-        text.slice(0, time.start),
-      ) ||
-      (time.inWords ? /^ ?\d/ : /^\d/).test(text.slice(time.end)),
-  }));
+
+/** Splits a line into times, figures and runs of words, each with its `kind` and its place in the text. */
+export function tokenize(line) {
+  const text = tidy(fold(line));
+  const times = findDurations(text).map((time) => ({ ...time, kind: 'time' }));
   const withoutTimes = blankOut(text, times);
   const figures = spansOf(withoutTimes, FIGURE, describeFigure).filter(
     // A digit inside a word is a misread letter.

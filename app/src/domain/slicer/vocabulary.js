@@ -10,7 +10,7 @@ export const LABELS = {
   normalMode: wordings(`Normal mode | Normaler Modus | Mode normal | Modo normal | Modalità normale | Normale modus
     | Tryb normalny | Normální režim | 通常モード | 正常模式`),
   printTime: wordings(`Printing time | Print time | Estimated print time | Estimated printing time | Druckzeit
-    | Erwartete Druckzeit | Temps d'impression | Temps d'impression estimé | Tiempo de impresión
+    | Erwartete Druckzeit | Geschätzte Druckzeit | Temps d'impression | Temps d'impression estimé | Tiempo de impresión
     | Tiempo estimado de impresión | Tempo di stampa | Tempo di stampa stimato | Geschatte printtijd
     | Tempo de impressão | Tempo estimado de impressão | Szacowany czas druku | Doba tisku | Odhadovaný čas tisku
     | 予測プリント時間 | 打印时间 | 预计打印时间`),
@@ -40,7 +40,8 @@ export const LABELS = {
   usedFilament: wordings(`Used filament | Filament used | Filamentbedarf | Filament utilisé | Filamento usado
     | Filamento usato | Filamentverbruik | Filamento utilizado | Użyty filament | Použito filamentu | 使用フィラメント
     | 消耗耗材`),
-  filament: wordings('Filament | Filamento | Material | 耗材丝 | 耗材'),
+  filament: wordings('Filament | Filamento | 耗材丝 | 耗材'),
+  material: wordings('Material | Matériau | Materiale | Materiaal'),
   weight: wordings('Weight | Gewicht | Poids | Peso | Waga | Hmotnost | 重量'),
   modelFilament: wordings(`Model filament | Modell Filament | Filament du modèle | Filament pour le modèle
     | Filamento del modelo | Modelo filamento | Modello filamento | Filamento modello | Filament van het model
@@ -48,9 +49,10 @@ export const LABELS = {
   extruder: wordings(`Filament at extruder | Filament in Extruder | Filament de l'extrudeur | Filamento en extrusor
     | Filamento all'estrusore | Filament bij extruder | Filament w ekstruderze | Filament v extruderu`),
   withSpool: wordings(`Including spool | Einschließlich Spule | Bobine incluse | Incluyendo la bobina | Bobina inclusa
-    | Inclusief spoel | Incluindo carretel | Wliczając szpulę | Včetně cívky | スプールを含む | 包括线轴`),
+    | Inclusief spoel | Incluindo carretel | Wliczając szpulę | Včetně cívky | スプールを含む | 含 | 包括线轴`),
 
   total: wordings('Total | Gesamt | Totale | Totaal | Całkowity | Łącznie | Celkem | 合計 | 总计'),
+  columns: wordings('Filament Model | Filament Modell | Filament Modèle | Filamento Modelo'),
   model: wordings('Model | Modell | Modèle | Modelo | Modello | モデル | 模型'),
   extra: wordings(`Support | Stützen | Supports | Soporte | Soportes | Supporto | Ondersteuning | Suporte | Podpora
     | Podpěry | サポート | 支撑 | Flushed | Purged | Gereinigt | Purgé | Expulsado | Descargado | Spurgo | Gevlakt
@@ -70,12 +72,15 @@ export const LABELS = {
   setting: wordings(
     'Spool weight | Net weight | Layer time | Filament settings | Show normal mode | Show stealth mode',
   ),
-  heading: wordings(`Total estimation | Time estimation | Material estimation | Slicing result | Gesamtschätzung
+  heading: wordings(`Total estimation | Time estimation | Material estimation | Slicing result | G-code preview
+    | Gesamtschätzung
     | Geschätzte Zeit | Estimation totale | Temps estimé | Estimation de temps | Estimación total | Stima totale
     | Tempo stimato | Totale schatting | Schatting totaal | Geschatte duur | Estimativa total | Estimativa de tempo
     | Szacowany czas | Podsumowanie | Celkový odhad | Odhadovaný čas | Časový odhad | 予想時間 | 予測合計 | 予測時間 | 总预估
     | 时间预估 | Sliced info | Slice-Info | Informations de découpage | Información del laminado | Informazioni slicing
     | Informações fatiadas | Informacje o cięciu | Informace o slicování | スライス情報 | 切片信息`),
+  saveToDisk: wordings(`Save to disk | Auf Festplatte speichern | Enregistrer sur le disque | Guardar en disco
+    | Salva su disco | Salvar no disco | Zapisz na dysku | Uložit na disk | 保存到磁盘`),
   sendDialog: wordings('Send print job | Send print job to | Druckauftrag senden | 发送打印任务'),
 };
 

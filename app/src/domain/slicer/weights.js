@@ -1,5 +1,5 @@
 import { GRAMS_PER_UNIT, numberReadings } from '../numbers';
-import { drop, gap, indent, lowest } from './geometry';
+import { drop, gap, indent, lowest, sum } from './geometry';
 import { isBeside, ofKind } from './layout';
 
 // From ABS to PETG with a little to spare, for 1.75 mm and for 2.85 mm filament.
@@ -13,20 +13,24 @@ const METERS_PER_INCH = 0.0254;
 export const roundGrams = (grams) => Math.round(grams * 1000) / 1000;
 
 const decimalsOf = (digits) => /[.,](\d*)$/.exec(digits)?.[1].length ?? 0;
-const withMark = (digits) => (/^\d{3,}$/.test(digits) ? [`${digits.slice(0, -2)}.${digits.slice(-2)}`] : []);
+export const hasTwoDecimals = ({ digits }) => decimalsOf(digits) === 2;
+
+const withMark = (digits, decimals = 2) =>
+  /^\d+$/.test(digits) && digits.length > decimals ? [`${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`] : [];
 
 /** What a figure may have said if its decimal mark was lost, its g became a 9 or nothing, or an icon became a digit. */
-function mendedDigits({ digits, unit, followsIcon }, needsUnit) {
-  if (unit || !needsUnit)
-    return [...withMark(digits), ...(followsIcon && /^\d\d/.test(digits) ? [digits.slice(1)] : [])];
-  const withoutUnit = /([.,]\d{2,3}[0-9]|^\d{3,}9)$/.test(digits) ? [digits.slice(0, -1)] : [];
-  const short = /\d9$/.test(digits) ? [digits.slice(0, -1)] : [];
-  return [...withoutUnit, digits, ...short].flatMap((each) => [...withMark(each), each]);
+function mendedDigits({ digits, unit, unitInLabel, followsIcon, isResin }) {
+  const marked = (each) => (isResin ? [1, 3] : [2]).flatMap((decimals) => withMark(each, decimals));
+  if (unit || unitInLabel)
+    return [...marked(digits), ...(followsIcon && /^\d\d/.test(digits) ? [digits.slice(1)] : [])];
+  const shortened = digits.slice(0, -1);
+  const hasDigitTooMany = /[.,]\d{3,4}$|^\d{3,}9$/.test(digits);
+  const guesses = hasDigitTooMany ? [shortened, digits] : /\d9$/.test(digits) ? [digits, shortened] : [digits];
+  return guesses.flatMap((each) => [...marked(each), each]);
 }
 
 /** Every weight that a figure may be, as `{ grams, step, mended }`, the ones that it plainly says first. */
 export function weightReadings(figure, decimalMark) {
-  const needsUnit = !figure.unitInLabel;
   const perUnit = GRAMS_PER_UNIT[figure.unit ?? 'g'];
   const read = (mended) => (digits) =>
     numberReadings(digits, decimalMark).map((value) => ({
@@ -34,15 +38,18 @@ export function weightReadings(figure, decimalMark) {
       step: perUnit / 10 ** decimalsOf(digits),
       mended,
     }));
-  const isPlain = (figure.unit || !needsUnit) && !/^0\d/.test(figure.digits);
-  return [...(isPlain ? read(false)(figure.digits) : []), ...mendedDigits(figure, needsUnit).flatMap(read(true))];
+  const isPlain = (figure.unit || figure.unitInLabel) && !/^0\d/.test(figure.digits);
+  return [...(isPlain ? read(false)(figure.digits) : []), ...mendedDigits(figure).flatMap(read(true))];
 }
 
 /** The filament's length that belongs to a weight: beside it, or above it in a table's cell. */
 export function lengthFor(weight, screen) {
   const lengths = ofKind(screen.figures, 'length');
-  const above = lengths.find(
-    (length) => Math.abs(indent(length, weight)) < 0.8 && drop(length, weight) > 0.4 && drop(length, weight) < 1.7,
+  const above = lowest(
+    lengths.filter(
+      (length) => Math.abs(indent(length, weight)) < 1.2 && drop(length, weight) > 0.4 && drop(length, weight) < 1.7,
+    ),
+    (length) => Math.abs(indent(length, weight)),
   );
   const beside = lengths.filter((length) => isBeside(length, weight, 4));
   return (
@@ -67,8 +74,8 @@ export function densityCheck(amount) {
 /** A test of whether a weight is the sum of rounded parts, or null when there are none. */
 export function sumCheck(parts) {
   if (parts.length === 0) return null;
-  const total = parts.reduce((sum, { grams }) => sum + grams, 0);
-  const rounding = parts.length === 1 ? 0 : parts.reduce((sum, { step }) => sum + step / 2, 0);
+  const total = sum(parts.map(({ grams }) => grams));
+  const rounding = parts.length === 1 ? 0 : sum(parts.map(({ step }) => step / 2));
   return ({ grams, step }) => Math.abs(grams - total) <= rounding + step / 2 + 1e-6;
 }
 

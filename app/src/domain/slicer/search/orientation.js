@@ -20,5 +20,6 @@ export async function mostLegibleTurn(picture, allCorners, choices) {
     for (const corners of probes) lines.push(await picture.readBox(turned(corners, quarterTurns)));
     legibility[quarterTurns] = sum(lines.map(({ text, confidence }) => text.length * confidence ** 4));
   }
-  return lowest(choices, (quarterTurns) => -legibility[quarterTurns]);
+  // Noise reads about equally badly both ways up, and then the picture stays as it is.
+  return lowest(choices, (quarterTurns) => (quarterTurns === 0 ? -1.5 * legibility[0] - 3 : -legibility[quarterTurns]));
 }

@@ -1,6 +1,6 @@
 // A spot is a box of text, `{ corners, x, y, width, height, slope }`, which gains a `line` once it is read.
 import { drop, gap, holds, indent, lowest, sum } from '../geometry';
-import { ofKind, tokensOf, withRole } from '../layout';
+import { isBeside, ofKind, tokensOf, withRole } from '../layout';
 
 const RESULT_ROLES = [
   'totalTime',
@@ -13,13 +13,13 @@ const RESULT_ROLES = [
   'modelFilament',
   'withSpool',
   'extruder',
-  'weight',
-  'total',
+  'length',
   'changes',
-  'cost',
   'heading',
   'sendDialog',
 ];
+// Other words are easily misread as something close to these.
+const SHORT_RESULT_ROLES = ['weight', 'total', 'cost'];
 
 const shapeOf = ({ width, height }) => width / height;
 const apart = (a, b) => Math.max(0, gap(a, b), gap(b, a));
@@ -29,7 +29,13 @@ const inRow = (a, b) => Math.abs(drop(a, b)) < 0.7 && apart(a, b) < 16;
 const isStackedOn = (a, b) => Math.abs(drop(a, b)) < 4 && Math.abs(indent(a, b)) < 1.5;
 
 /** Icons are about square, and sentences are longer than any label. */
-export const isWorthReading = (spot) => !spot.line && shapeOf(spot) > 1.45 && shapeOf(spot) < 28;
+const isWorthReading = (spot) => !spot.line && shapeOf(spot) > 1.45 && shapeOf(spot) < 45;
+
+/** The unread spots, less those in the rows for walls, infill and the like. */
+export function worthReading(spots) {
+  const shares = spots.filter(({ line }) => /^[^a-z]*\d[.,]\d%/i.test(line?.text));
+  return spots.filter((spot) => isWorthReading(spot) && !shares.some((share) => isBeside(share, spot, 7)));
+}
 
 /** Whether a spot has something that stands only among a slicer's results. */
 export function isLandmark({ line }) {
@@ -40,7 +46,11 @@ export function isLandmark({ line }) {
   return (
     isCuraLine ||
     tokens.some(
-      ({ role, hasUnit, inWords }) => RESULT_ROLES.includes(role) || inWords || (role === 'usedFilament' && hasUnit),
+      ({ role, isExact, hasUnit, inWords }) =>
+        RESULT_ROLES.includes(role) ||
+        (isExact && SHORT_RESULT_ROLES.includes(role)) ||
+        inWords ||
+        (role === 'usedFilament' && hasUnit),
     )
   );
 }
@@ -49,6 +59,17 @@ export const hasMeasure = ({ line }) =>
   Boolean(line) && ofKind(tokensOf(line), 'time', 'weight', 'length', 'volume').length > 0;
 
 const hasRole = ({ line }, ...roles) => Boolean(line) && withRole(tokensOf(line), ...roles).length > 0;
+
+/** A column, with the whole row of headings if it ends in a table's heading. */
+function withHeadings(column, spots) {
+  const headings = column.filter((spot) => hasRole(spot, 'total', 'model', 'extra', 'columns'));
+  return [
+    ...column,
+    ...spots.filter((spot) =>
+      headings.some((heading) => Math.abs(drop(heading, spot)) < 0.8 && apart(heading, spot) < 26),
+    ),
+  ];
+}
 
 /** A table of spools is settled by its last column and its headings, so its other cells can stay unread. */
 function tableEdges(spots) {
@@ -64,12 +85,7 @@ function tableEdges(spots) {
   const weights = spots.filter(
     (spot) => spot.line && ofKind(tokensOf(spot.line), 'weight').length > 0 && endsRow(spot),
   );
-  const column = columnOf(weights, spots);
-  const headings = column.filter((spot) => hasRole(spot, 'total'));
-  return [
-    ...column,
-    ...spots.filter((spot) => headings.some((total) => Math.abs(drop(total, spot)) < 0.7 && apart(total, spot) < 26)),
-  ];
+  return withHeadings(columnOf(weights, spots), spots);
 }
 
 /** How promising each unread spot is: near a landmark or a measure, and away from what turned out to be other text. */
@@ -122,6 +138,12 @@ function columnOf(starts, spots) {
   return [...column];
 }
 
+/** The figures that a value is checked against: those in its row and the rows next to it. */
+export const witnessesOf = (value, spots) =>
+  spots.filter(
+    (spot) => /\d ?[a-z]/.test(spot.line?.text) && Math.abs(drop(value, spot)) < 3.5 && apart(value, spot) < 1,
+  );
+
 /** The unread spots that could check or overturn a reading: the rows around each value, and the weight's column. */
 export function unreadEvidence({ time, weight }, spots) {
   const [timeSpot, weightSpot] = [time, weight].map((value) => value && spotAt(value.box, spots));
@@ -132,6 +154,6 @@ export function unreadEvidence({ time, weight }, spots) {
   return [
     ...around(timeSpot, 3.8, 2.2),
     ...around(weightSpot, 0.8, 2),
-    ...(weightSpot ? columnOf([weightSpot], spots) : []),
+    ...(weightSpot ? withHeadings(columnOf([weightSpot], spots), spots) : []),
   ].filter(isWorthReading);
 }

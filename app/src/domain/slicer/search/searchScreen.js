@@ -1,37 +1,44 @@
 // Reading every box on a slicer's screen takes many seconds, so this reads toward the results and stops when sure.
-import { boxAround, holds, lowest, median } from '../geometry';
+import { boxAround, holds, lowest, median, sum } from '../geometry';
 import { readSlicerScreen } from '../readSlicerScreen';
 import { stripsFromCorners } from '../tilt';
 import { isSideways, mostLegibleTurn } from './orientation';
-import { hasMeasure, isLandmark, isWorthReading, promiseIn, spotAt, unreadEvidence } from './readingOrder';
+import { hasMeasure, isLandmark, promiseIn, spotAt, unreadEvidence, witnessesOf, worthReading } from './readingOrder';
 import { secondLook } from './secondLook';
 
 // Finding boxes costs time by the pixel.
 const GLANCE_PIXELS = 500_000;
-const THOROUGH_PIXELS = 1_600_000;
+const THOROUGH_PIXELS = 1_300_000;
 // A height of text and a window's size, in the pixels that the detector sees.
 const TOO_SMALL = 10;
 const ZOOM_WINDOW = { width: 704, height: 576 };
-const MOST_ZOOMS = 3;
+const MOST_ZOOMS = 5;
+const FEW_BOXES = 10;
+// The least promise of a spot in the same panel as a landmark.
 const NEAR_RESULTS = 1.5;
 const BEYOND_DOUBT = 0.97;
 
 const area = ({ width, height }) => width * height;
 const scaleFor = (size, pixels) => Math.min(2, Math.sqrt(pixels / area(size)));
 const isTooSmall = ({ size }, { height }) => height * scaleFor(size, GLANCE_PIXELS) < TOO_SMALL;
-const linesOf = ({ spots }) => spots.map(({ line }) => line).filter((line) => line?.text);
+const linesOf = ({ spots }) =>
+  spots
+    .map(({ line }) => line)
+    .filter((line) => line?.text)
+    .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x);
 const readingOf = (search) => readSlicerScreen(linesOf(search), '.');
 const isComplete = ({ time, weight }) => Boolean(time && weight);
+const worthOf = ({ time, weight }) => sum([time, weight].filter(Boolean).map(({ sure }) => (sure ? 3 : 2)));
 
-async function findSpots({ picture, size }, scale, region = { x: 0, y: 0, ...size }) {
-  const allCorners = await picture.findBoxes(region, scale);
+async function findSpots({ picture, size }, look, region = { x: 0, y: 0, ...size }) {
+  const allCorners = await picture.findBoxes(region, look);
   return stripsFromCorners(allCorners).map((strip, index) => ({ ...strip, corners: allCorners[index] }));
 }
 
 async function glance(search, quarterTurns) {
   search.size = await search.picture.turn(quarterTurns);
   search.quarterTurns = (search.quarterTurns + quarterTurns) % 4;
-  search.spots = await findSpots(search, scaleFor(search.size, GLANCE_PIXELS));
+  search.spots = await findSpots(search, { scale: scaleFor(search.size, GLANCE_PIXELS) });
   search.zoomed = [];
   search.advance(0.25);
 }
@@ -53,13 +60,17 @@ function inset({ x, y, width, height }, size, across, down) {
   ]);
 }
 
-/** Swaps in the old spot wherever the same box was already read well. */
+/** Swaps in the old spot wherever the same box was already read well, with no sign of a lost decimal mark. */
 function keepWellRead(found, spots) {
-  const wellRead = spots.filter((spot) => spot.line?.confidence > BEYOND_DOUBT && !hasMeasure(spot));
+  const wellRead = spots.filter(
+    (spot) => spot.line?.confidence > BEYOND_DOUBT && !spot.lookedTwice && !/(^|[^\d.,])\d{3}/.test(spot.line.text),
+  );
   const sameAs = (spot) =>
     wellRead.find(
       (old) =>
-        holds(old.line.box, spot) && Math.abs(old.width - spot.width) < spot.height && old.height < 1.5 * spot.height,
+        holds(old.line.box, spot) &&
+        Math.abs(old.width - spot.width) < 0.7 * spot.height &&
+        old.height < 1.5 * spot.height,
     );
   return found.map((spot) => {
     const line = sameAs(spot)?.line;
@@ -68,16 +79,15 @@ function keepWellRead(found, spots) {
 }
 
 /** Finds the boxes around a spot again at a better size. Those that the window's edge cuts keep their old box. */
-async function zoomInOn(search, spot) {
+async function zoomInOn(search, spot, asPhotographed = false) {
   const scale = scaleFor(search.size, GLANCE_PIXELS) * (isTooSmall(search, spot) ? 2.3 : 1.6);
   const region = windowAround(spot, search.size, scale);
   const uncut = inset(region, search.size, 4 / scale, 4 / scale);
   const isInside = ({ corners }) => corners.every(([x, y]) => holds(uncut, { x, y }));
-  const found = (await findSpots(search, scale, region)).filter(isInside);
-  const outside = search.spots.filter(
-    (old) => !isInside(old) && !found.some(({ corners }) => holds(boxAround(corners), old)),
-  );
-  search.spots = [...outside, ...keepWellRead(found, search.spots)];
+  const found = (await findSpots(search, { scale, asPhotographed }, region)).filter(isInside);
+  const overlap = (a, b) => holds(boxAround(a.corners), b) || holds(boxAround(b.corners), a);
+  const notFoundAgain = search.spots.filter((old) => !found.some((each) => overlap(old, each)));
+  search.spots = [...notFoundAgain, ...keepWellRead(found, search.spots)];
   search.zoomed.push(inset(region, search.size, 40 / scale, 30 / scale));
   search.advance(0.15);
 }
@@ -89,33 +99,42 @@ async function read(search, spot) {
   search.advance(0.04);
 }
 
-/** Takes a second look at a chosen value that is in doubt. False when none is left to look at. */
-async function lookAgain(search, { time, weight }) {
-  const doubted = [time, weight]
-    .filter(Boolean)
-    .map(({ box, sure }) => ({ sure, spot: spotAt(box, search.spots) }))
-    .find(({ sure, spot }) => spot && !spot.lookedTwice && !(sure && spot.line.confidence > BEYOND_DOUBT));
-  if (doubted) await reread(search, doubted.spot);
-  return Boolean(doubted);
+function spotsInDoubt({ box, sure, label }, spots) {
+  const spot = spotAt(box, spots);
+  if (!spot) return [];
+  if (!sure) return [spot, ...witnessesOf(spot, spots)];
+  // A value without a label has nothing else on the screen to check it.
+  return label === null || spot.line.confidence < BEYOND_DOUBT ? [spot] : [];
 }
 
-async function reread(search, spot) {
-  Object.assign(spot, { line: await secondLook(search.picture, spot), lookedTwice: true });
+/** Takes a second look at one spot that leaves a value in doubt. False when none is left to look at. */
+async function lookAgain({ picture, spots }, { time, weight }) {
+  const spot = [time, weight]
+    .flatMap((value) => (value ? spotsInDoubt(value, spots) : []))
+    .find(({ lookedTwice }) => !lookedTwice);
+  if (spot) Object.assign(spot, { line: await secondLook(picture, spot), lookedTwice: true });
+  return Boolean(spot);
+}
+
+const outcome = (search, reading) => ({
+  reading,
+  result: { ...search.size, quarterTurns: search.quarterTurns, lines: linesOf(search) },
+});
+
+function mostPromising({ spots, size }, leastPromise) {
+  const promiseOf = promiseIn(spots, size);
+  const spot = lowest(worthReading(spots), (each) => -promiseOf(each));
+  return spot && promiseOf(spot) >= leastPromise ? spot : null;
 }
 
 async function readUntilSettled(search) {
   for (;;) {
     const reading = readingOf(search);
-    const [evidence] = isComplete(reading) ? unreadEvidence(reading, search.spots) : [];
-    if (!evidence && (await lookAgain(search, isComplete(reading) ? reading : {}))) continue;
-    if (!evidence && reading.sure) return reading;
+    let [spot] = isComplete(reading) ? unreadEvidence(reading, search.spots) : [mostPromising(search, -Infinity)];
+    if (!spot && (await lookAgain(search, reading))) continue;
+    if (!spot && !reading.sure) spot = mostPromising(search, NEAR_RESULTS);
+    if (!spot) return outcome(search, reading);
 
-    const promiseOf = promiseIn(search.spots, search.size);
-    const spot = evidence ?? lowest(search.spots.filter(isWorthReading), (each) => -promiseOf(each));
-    if (!spot || (!evidence && isComplete(reading) && promiseOf(spot) < NEAR_RESULTS)) {
-      if (await lookAgain(search, reading)) continue;
-      return reading;
-    }
     await read(search, spot);
     if (isLandmark(spot) && isTooSmall(search, spot) && canZoomOn(search, spot)) await zoomInOn(search, spot);
   }
@@ -130,17 +149,23 @@ async function zoomInOnDoubts(search, { time, weight }) {
     ...search.spots.filter(hasMeasure),
   ];
   const lead = leads.find(Boolean);
-  if (lead && canZoomOn(search, lead)) await zoomInOn(search, lead);
+  if (lead) await zoomInOn(search, lead, true);
 }
 
+const mayHideText = (search) =>
+  search.spots.length < FEW_BOXES || isTooSmall(search, { height: median(search.spots.map(({ height }) => height)) });
+
 async function lookThoroughly(search) {
-  search.spots = keepWellRead(await findSpots(search, scaleFor(search.size, THOROUGH_PIXELS)), search.spots);
+  search.spots = keepWellRead(
+    await findSpots(search, { scale: scaleFor(search.size, THOROUGH_PIXELS), asPhotographed: true }),
+    search.spots,
+  );
   search.advance(0.25);
 }
 
 /**
  * Reads as much of a picture as the scan needs, turning it upright first if it is not.
- * `picture` has three asynchronous methods: `turn(quarterTurns)` gives its new size, `findBoxes(region, scale)` gives
+ * `picture` has three asynchronous methods: `turn(quarterTurns)` gives its new size, `findBoxes(region, look)` gives
  * each line's four corners, and `readBox(corners, look)` gives `{ text, confidence }`.
  */
 export async function searchScreen(picture, { quarterTurns = 0, onProgress } = {}) {
@@ -152,23 +177,25 @@ export async function searchScreen(picture, { quarterTurns = 0, onProgress } = {
 
   await glance(search, ((quarterTurns % 4) + 4) % 4);
   if (isSideways(allCorners())) await glance(search, await mostLegibleTurn(picture, allCorners(), [1, 3]));
-  let reading = await readUntilSettled(search);
+  let best = await readUntilSettled(search);
+  const readOn = async () => {
+    const next = await readUntilSettled(search);
+    if (worthOf(next.reading) >= worthOf(best.reading)) best = next;
+  };
 
-  const isEmpty = () => !reading.time && !reading.weight;
-  if (isEmpty() && (await mostLegibleTurn(picture, allCorners(), [0, 2])) === 2) {
+  const isLost = worthOf(best.reading) === 0 && !search.spots.some(isLandmark);
+  if (isLost && (await mostLegibleTurn(picture, allCorners(), [0, 2])) === 2) {
     await glance(search, 2);
-    reading = await readUntilSettled(search);
+    await readOn();
   }
-  if (!reading.sure) {
-    await zoomInOnDoubts(search, reading);
-    reading = await readUntilSettled(search);
+  if (!best.reading.sure) {
+    await zoomInOnDoubts(search, best.reading);
+    await readOn();
   }
-  if (isEmpty() && isTooSmall(search, { height: median(search.spots.map(({ height }) => height)) ?? 0 })) {
+  if (worthOf(best.reading) === 0 && mayHideText(search)) {
     await lookThoroughly(search);
-    await readUntilSettled(search);
+    await readOn();
   }
-
   advance(1);
-  const lines = linesOf(search).sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x);
-  return { ...search.size, quarterTurns: search.quarterTurns, lines };
+  return best.result;
 }

@@ -3,9 +3,10 @@ import { lowest, sum } from '../geometry';
 import { ofKind, tokensOf } from '../layout';
 
 // Wider letters, more margin and less contrast each bring back marks that the usual look loses.
+// More reach brings back a first digit that the box cut off.
 const LOOKS = [
-  { stretch: 1.5, margin: 0.4, contrast: 0.7 },
-  { stretch: 1.1, margin: 0.32, contrast: 0.45 },
+  { stretch: 1.4, margin: 0.36, reach: 0.45, contrast: 0.7 },
+  { stretch: 1.1, margin: 0.32, reach: 0.15, contrast: 0.45 },
   { stretch: 1.25, margin: 0.12 },
 ];
 const DISPUTED = 0.5;
