@@ -2,6 +2,8 @@
 import { decodeLine } from './decode.mjs';
 import { asInkOnPaper, cutOut, distance, turnClockwise } from './pixels.mjs';
 
+// Optimizing the models takes longer than it saves in one scan.
+const SESSION_OPTIONS = { logSeverityLevel: 3, graphOptimizationLevel: 'disabled' };
 const LINE_HEIGHT = 48;
 const DETECTOR_STEP = 32;
 // The detector pads a line by this share of its height above and below, and the recognizer expects as much.
@@ -23,8 +25,8 @@ function grown(corners, margin, reach = 0) {
 /** Loads the models. Resolves to a function that opens a picture for `searchScreen`. */
 export async function loadEngine({ ort, paddle, detectionModel, recognitionModel, dictionary }) {
   ort.env.wasm.numThreads = 1; // More would need cross-origin isolation.
-  const detection = await ort.InferenceSession.create(detectionModel, { logSeverityLevel: 3 });
-  const recognition = await ort.InferenceSession.create(recognitionModel, { logSeverityLevel: 3 });
+  const detection = await ort.InferenceSession.create(detectionModel, SESSION_OPTIONS);
+  const recognition = await ort.InferenceSession.create(recognitionModel, SESSION_OPTIONS);
   const detector = new paddle.DetectionService(ort, detection, {
     channelOrder: 'bgr',
     limitType: 'resize_long',

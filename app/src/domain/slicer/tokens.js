@@ -3,7 +3,8 @@ import { matchLabel } from './labels';
 import { fold, lettersOf } from './text';
 import { MATERIALS } from './vocabulary';
 
-const FIGURE = /(\d+(?:[.,:]\d+|[.,] \d\d(?= ?[gm]\b))*) ?(?:\(?(g\/cm|kg|oz|mm|ml|in|g|m|%)(?![a-z])\)?)?/g;
+const FIGURE =
+  /((?:\d\d? (?=\d{3}(?:[.,]\d+)? ?g))?\d+(?:[.,:]\d+|[.,] \d\d(?= ?[gm]\b))*) ?(?:\(?(g\/cm|kg|oz|mm|ml|in|g|m|%)(?![a-z])\)?)?/g;
 const KIND_OF_UNIT = {
   g: 'weight',
   kg: 'weight',
@@ -56,6 +57,7 @@ const tidy = (text) =>
     .replace(MATERIALS, (_match, before, name, after) => before + spaces(name) + after)
     .replace(/\(9\)/g, '(g)')
     .replace(/\(mm\d/g, '(mm ')
+    .replace(/(\d ?g)(ram+e?s?)\b/g, (_match, figure, rest) => figure + spaces(rest))
     .replace(/\b0z\b/g, 'oz');
 
 /** Splits a line into times, figures and runs of words, each with its `kind` and its place in the text. */
