@@ -1,3 +1,4 @@
+const { configs } = require('@eslint/js');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
@@ -28,6 +29,7 @@ const CLOCK = { object: 'Date', property: 'now', message: 'The clock is a servic
 
 module.exports = [
   { ignores: ['**/dist/', '**/build/', '**/.expo/', '**/public/ocr/'] },
+  configs.recommended,
   ...expo,
   {
     rules: {

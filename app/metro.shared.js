@@ -7,9 +7,9 @@ module.exports = (projectRoot) => {
   copyScanEngine(projectRoot);
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('wasm');
-  // A module runs when it is first used, not at launch.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+  // On a phone a module runs when it is first used, not at launch. The web build is split into chunks for that.
+  config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
   });
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),

@@ -1,14 +1,13 @@
-import { useWindowDimensions } from 'react-native';
-import { COLUMN_WIDTH, TYPE } from '../constants/theme';
+import { TYPE } from '../constants/theme';
+import { useCardWidth } from '../hooks/useCardWidth';
 import Text from './Text';
 
 const [LARGEST] = TYPE.giant;
-const GUTTERS = 72;
-const CHARACTER_WIDTH = 0.6;
+const CHARACTER_WIDTH = 0.62;
 
 /** A screen's answer, as large as one line allows. It is large enough already for larger-text settings. */
 export default function BigFigure({ tone, children }) {
-  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - GUTTERS;
+  const room = useCardWidth();
   const fontSize = Math.min(LARGEST, Math.floor(room / (children.length * CHARACTER_WIDTH)));
   return (
     <Text

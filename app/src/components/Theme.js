@@ -1,7 +1,7 @@
 import { vars } from 'nativewind';
 import { createContext, use } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { PALETTES } from '../constants/theme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 
@@ -9,13 +9,16 @@ const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2)
 
 function buildTheme(scheme, isStill) {
   const colors = PALETTES[scheme];
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
     colors,
     isDark: scheme === 'dark',
     isStill,
     variables: vars(Object.fromEntries(Object.entries(colors).map(([name, hex]) => [`--${name}`, channelsOf(hex)]))),
-    paper: { ...base, colors: { ...base.colors, primary: colors.brand, outlineVariant: colors.rule } },
+    paper: {
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, primary: colors.brand, outlineVariant: colors.rule },
+    },
   };
 }
 

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { remember } from './collections';
-import { daysEnding, monthOf, startOfDay, dayOf } from './dates';
+import { addDays, dayOf, daysBetween, monthOf, startOfDay } from './dates';
 import { sum } from './money';
-import { amountText, DEFAULT_LOW_STOCK_WEEKS, isSpool, levelOf, stockLog } from './stock';
+import { amountText, DEFAULT_LOW_STOCK_WEEKS, isSpool, itemsTouched, levelOf, stockLog } from './stock';
 
 dayjs.extend(relativeTime);
 
@@ -17,8 +17,7 @@ const usedBy = ({ kind, amount }) =>
 const usedInRun = remember((run) => sum(run, usedBy));
 
 function usageMeter(today) {
-  const days = daysEnding(today, WEEKS_OBSERVED * 7);
-  const [firstDay] = days;
+  const firstDay = addDays(today, 1 - WEEKS_OBSERVED * 7);
   const start = startOfDay(firstDay);
   const usedInWindow = (run) => {
     const month = monthOf(run[0].source.day);
@@ -31,27 +30,30 @@ function usageMeter(today) {
     if (used < 1e-6) return 0;
     const added = item.createdAt < start ? firstDay : dayOf(item.createdAt);
     const firstSeen = runs.reduce((first, [{ source }]) => (source.day < first ? source.day : first), added);
-    return used / Math.max(1, days.filter((day) => day >= firstSeen).length / 7);
+    return used / (firstSeen > firstDay ? Math.max(1, (daysBetween(firstSeen, today) + 1) / 7) : WEEKS_OBSERVED);
   };
 }
 
-/** Map(id → { item, level, weeklyUsage, weeksLeft }) for every spool type, part and stocked product. */
-export function stockOf({ catalog, sales, movements }, today) {
-  const runsOf = stockLog({ sales, movements });
+/**
+ * Map(id → { item, level, weeklyUsage, weeksLeft }) for every spool type, part and stocked product.
+ * Given an `earlier` { books, today, stock }, only the items that changed since are counted again.
+ */
+export function stockOf(books, today, earlier) {
+  const { spoolTypes, parts, products } = books.catalog;
+  const touched = earlier?.today === today ? itemsTouched(earlier.books, books) : null;
+  const runsOf = stockLog(books);
   const weeklyUsageOf = usageMeter(today);
-  const items = [...catalog.spoolTypes, ...catalog.parts, ...catalog.products.filter(({ type }) => type === 'stocked')];
-  return new Map(
-    items
-      .filter((item) => !item.deleted)
-      .map((item) => {
-        const runs = runsOf(item.id);
-        const [level, weeklyUsage] = [levelOf(item, runs), weeklyUsageOf(item, runs)];
-        return [
-          item.id,
-          { item, level, weeklyUsage, weeksLeft: weeklyUsage ? Math.max(level, 0) / weeklyUsage : null },
-        ];
-      }),
-  );
+
+  function rowOf(item) {
+    const known = touched && !touched.has(item.id) && earlier.stock.get(item.id);
+    if (known?.item === item) return known;
+    const runs = runsOf(item.id);
+    const [level, weeklyUsage] = [levelOf(item, runs), weeklyUsageOf(item, runs)];
+    return { item, level, weeklyUsage, weeksLeft: weeklyUsage ? Math.max(level, 0) / weeklyUsage : null };
+  }
+
+  const items = [...spoolTypes, ...parts, ...products.filter(({ type }) => type === 'stocked')];
+  return new Map(items.filter((item) => !item.deleted).map((item) => [item.id, rowOf(item)]));
 }
 
 /** With a forecast, low is under the item's own number of weeks. Without, it is a last spool under a quarter full. */

@@ -94,3 +94,11 @@ export function shareLinked(listings) {
     ) / 100
   );
 }
+
+const isWaiting = (line) => line.unsettled || (!line.unit && !line.digital);
+const waitingIn = remember((sales) => [
+  ...new Set(sales.flatMap((sale) => sale.lines.filter(isWaiting).map(listingKey))),
+]);
+
+/** How many listings have sales that are waiting for a link, or for a variation to be settled. */
+export const countWaitingListings = (sales) => new Set(Object.values(sales).flatMap(waitingIn)).size;

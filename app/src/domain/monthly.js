@@ -53,3 +53,14 @@ export function fileRecords(table, { saved = [], removed = [] }) {
   }
   return next;
 }
+
+/** The records that are in only one of two tables. */
+export function differingRecords(before, after) {
+  const onlyIn = (table, other) =>
+    Object.keys(table).flatMap((month) => {
+      if (table[month] === other[month]) return [];
+      const shared = new Set(other[month]);
+      return table[month].filter((record) => !shared.has(record));
+    });
+  return onlyIn(before, after).concat(onlyIn(after, before));
+}

@@ -3,7 +3,7 @@
 import { groupBy, indexById, matcherFor, remember } from './collections';
 import { filamentCost, materialsOf, partCost, spoolName } from './costing';
 import { roundMoney, sum } from './money';
-import { monthsIn } from './monthly';
+import { differingRecords, monthsIn } from './monthly';
 import { goodsCameBack } from './receipt';
 
 export const DEFAULT_LOW_STOCK_WEEKS = 2;
@@ -63,6 +63,15 @@ export function stockLog({ sales, movements }) {
     ...monthsIn(sales).map((month) => saleEventsByItem(sales[month])),
   ];
   return (itemId) => months.map((month) => month.get(itemId)).filter(Boolean);
+}
+
+/** The ids of the items whose events differ between two states of the books. */
+export function itemsTouched(before, after) {
+  const changes = [
+    ...differingRecords(before.sales, after.sales).flatMap(claimsOf),
+    ...differingRecords(before.movements, after.movements).flatMap((movement) => movement.changes),
+  ];
+  return new Set(changes.map(({ itemId }) => itemId));
 }
 
 const summaryOf = remember((run) => ({

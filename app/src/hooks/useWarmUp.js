@@ -5,11 +5,14 @@ import Sheet from '../components/overlay/Sheet';
 import { monthsIn, recordsIn } from '../domain/monthly';
 import { earningsOf } from '../domain/profitPerHour';
 import { totalsOf } from '../domain/totals';
-import { FULL_SCREEN, STACKED, TAB_ROOTS } from '../navigation/routes';
+import { FULL_SCREEN, STACKED } from '../navigation/routes';
 import { SaleSheet } from '../screens/sales/NewSaleButton';
 import { useServices } from '../services/ServicesContext';
+import { selectListings, selectRecentProducts } from '../store/selectors/catalog';
+import { selectPrinterCheck } from '../store/selectors/insights';
+import { whenIdle } from '../utils/whenIdle';
 
-const screens = () => Object.values({ ...TAB_ROOTS, ...STACKED, ...FULL_SCREEN }).map(({ Screen }) => Screen);
+const screens = () => Object.values({ ...STACKED, ...FULL_SCREEN }).map(({ Screen }) => Screen);
 
 /**
  * Once the first screen is up, idle moments load the other screens and add up past months. Nothing then waits on
@@ -21,19 +24,10 @@ export function useWarmUp() {
 
   useEffect(() => {
     const addUp = (month) => [totalsOf, earningsOf].map((work) => () => work(recordsIn(store.getState().sales, month)));
-    const steps = [
-      ...[Sheet, SaleSheet, ...screens(), MonthBars].map(({ preload }) => preload).filter(Boolean),
+    return whenIdle(clock, [
+      ...[Sheet, SaleSheet, ...screens(), MonthBars].map(({ preload }) => preload),
       ...monthsIn(store.getState().sales).reverse().flatMap(addUp),
-    ];
-
-    async function work() {
-      while (steps.length > 0) {
-        await clock.idle();
-        // A step that fails is done again when it is needed, and reported there.
-        await Promise.allSettled([steps.shift()?.()]);
-      }
-    }
-    work();
-    return () => steps.splice(0);
+      ...[selectRecentProducts, selectListings, selectPrinterCheck].map((select) => () => select(store.getState())),
+    ]);
   }, [store, clock]);
 }

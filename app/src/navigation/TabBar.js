@@ -1,14 +1,31 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import Icon from '../components/Icon';
 import Tap from '../components/Tap';
 import Text from '../components/Text';
 import { TYPE } from '../constants/theme';
+import { useServices } from '../services/ServicesContext';
+import { whenIdle } from '../utils/whenIdle';
 import { TAB_ROOTS } from './routes';
 
 // Five labels cannot grow and still fit. As in the system's own bar, a long press shows one large.
 const LABEL_SIZE = { fontSize: TYPE.xs[0], lineHeight: TYPE.xs[1] };
 
 export default function TabBar({ state, navigation }) {
+  const { clock } = useServices();
+  // The other tabs are drawn ahead of time, out of sight.
+  useEffect(
+    () =>
+      whenIdle(
+        clock,
+        Object.entries(TAB_ROOTS).flatMap(([name, { Screen }]) => [
+          Screen.preload,
+          () => navigation.preload(`${name}Tab`),
+        ]),
+      ),
+    [clock, navigation],
+  );
+
   function press(tab, isCurrent) {
     const event = navigation.emit({ type: 'tabPress', target: tab.key, canPreventDefault: true });
     if (!isCurrent && !event.defaultPrevented) navigation.navigate(tab.name);

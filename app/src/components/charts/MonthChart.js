@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { useCardWidth } from '../../hooks/useCardWidth';
 import { useFormat } from '../../hooks/useFormat';
-import { useWidth } from '../../hooks/useWidth';
 import { onFirstUse } from '../../utils/onFirstUse';
 
 export const MonthBars = onFirstUse(() => import('./MonthBars'));
@@ -10,7 +10,7 @@ const HEIGHT = 190;
 /** Money by month: [{ month, amount, isCeiling?, isFaint? }], where an amount can be null. Tapping a bar chooses its month. */
 export default function MonthChart({ title, months, chosen, onChoose }) {
   const format = useFormat();
-  const [width, onLayout] = useWidth();
+  const width = useCardWidth();
   const spoken = months
     .filter(({ amount }) => amount !== null)
     .map(({ month, amount, isCeiling }) => `${format.month(month)}: ${format.profit(amount, isCeiling)}`);
@@ -19,11 +19,11 @@ export default function MonthChart({ title, months, chosen, onChoose }) {
       accessible
       role="img"
       aria-label={`${title}. ${spoken.join('. ')}`}
-      onLayout={onLayout}
+
       style={{ height: HEIGHT }}
     >
       <View aria-hidden className="absolute">
-        {width > 0 && <MonthBars months={months} chosen={chosen} onChoose={onChoose} width={width} height={HEIGHT} />}
+        <MonthBars months={months} chosen={chosen} onChoose={onChoose} width={width} height={HEIGHT} />
       </View>
     </View>
   );

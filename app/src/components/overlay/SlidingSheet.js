@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useImperativeHandle, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, RADII } from '../../constants/theme';
@@ -11,7 +11,6 @@ import { useTheme } from '../Theme';
 import DialogHost, { DISCARD_QUESTION, useAsk } from './DialogHost';
 import Overlay from './Overlay';
 
-const FULL_HEIGHT = ['100%'];
 const MOTION = { duration: 200 };
 const COLUMN = { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' };
 // The sheet's own input lifts it over the keyboard on a phone, and throws in a browser.
@@ -26,6 +25,7 @@ const Handle = () => <View className="mb-1 mt-2.5 h-1 w-10 self-center rounded-f
 
 function Panel({ title, hasChanges, isTall, onClose, closeRef, children }) {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const { isStill } = useTheme();
   const ask = useAsk();
 
@@ -46,8 +46,6 @@ function Panel({ title, hasChanges, isTall, onClose, closeRef, children }) {
           animationConfigs={MOTION}
           backgroundComponent={Background}
           handleComponent={Handle}
-          enableDynamicSizing={!isTall}
-          snapPoints={isTall ? FULL_HEIGHT : undefined}
           enableContentPanningGesture={Platform.OS !== 'web'}
           enablePanDownToClose={!hasChanges}
           enableOverDrag={false}
@@ -57,7 +55,7 @@ function Panel({ title, hasChanges, isTall, onClose, closeRef, children }) {
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+            <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20, minHeight: isTall ? height : 0 }}>
               <View className="-mb-1 -mr-3 flex-row items-center">
                 <Text heading={2} size="lg" weight="bold" className="flex-1">
                   {title}

@@ -1,3 +1,4 @@
+import { HEAVIEST_LIKELY_GRAMS } from '../numbers';
 import { chooseTime } from './chooseTime';
 import { chooseWeight } from './chooseWeight';
 import { boxAround } from './geometry';
@@ -6,7 +7,6 @@ import { layOut } from './layout';
 
 /** Under this score from the engine, a figure is sure only when other figures prove it. */
 const LEAST_CONFIDENCE = 0.8;
-const MOST_GRAMS = 10000;
 const MOST_MINUTES = 14 * 24 * 60;
 
 const toMinutes = ({ seconds }) => (seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0);
@@ -48,7 +48,7 @@ export function readSlicerScreen(lines, decimalMark) {
   const screen = layOut(lines);
   const foundWeight = chooseWeight(screen, decimalMark);
   const time = present(chooseTime(screen), toMinutes, MOST_MINUTES);
-  const grams = present(foundWeight, toGrams, MOST_GRAMS);
+  const grams = present(foundWeight, toGrams, HEAVIEST_LIKELY_GRAMS);
   const weight = grams && { ...grams, colors: foundWeight.colors, withPurge: foundWeight.withPurge };
   return {
     time,

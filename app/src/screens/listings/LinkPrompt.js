@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import { useFormat } from '../../hooks/useFormat';
-import { selectListings } from '../../store/selectors/catalog';
+import { selectWaitingListings } from '../../store/selectors/catalog';
 
 export default function LinkPrompt() {
   const navigation = useNavigation();
   const format = useFormat();
-  const waiting = useSelector(selectListings).filter(({ needsAttention }) => needsAttention).length;
+  const waiting = useSelector(selectWaitingListings);
   if (waiting === 0) return null;
   return (
     <Banner

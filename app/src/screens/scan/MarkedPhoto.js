@@ -1,4 +1,5 @@
 import { Image, View } from 'react-native';
+import { PALETTES } from '../../constants/theme';
 import { useWidth } from '../../hooks/useWidth';
 
 const HEIGHT = 250;
@@ -43,6 +44,8 @@ export default function MarkedPhoto({ photo, quarterTurns, width: readWidth, hei
     top: mark.y * scale - MARK_PADDING / 2,
     width: mark.width * scale + 2 * MARK_PADDING,
     height: mark.height * scale + MARK_PADDING,
+    // A dark line in a light one shows on any slicer's theme.
+    boxShadow: `0 0 0 2px ${PALETTES.light.marker}`,
   });
 
   return (
@@ -61,7 +64,7 @@ export default function MarkedPhoto({ photo, quarterTurns, width: readWidth, hei
           style={{ width: imageWidth, height: imageHeight, transform: [{ rotate: `${quarterTurns * 90}deg` }] }}
         />
         {marks.map((mark, at) => (
-          <View key={at} className="absolute rounded-sm border-2 border-marker" style={outline(mark)} />
+          <View key={at} className="absolute rounded-sm border-2 border-hero" style={outline(mark)} />
         ))}
       </View>
     </View>

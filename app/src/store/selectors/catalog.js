@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { byName } from '../../domain/collections';
 import { spoolName } from '../../domain/costing';
-import { soldListings } from '../../domain/listings';
+import { countWaitingListings, soldListings } from '../../domain/listings';
 import { mostRecentFirst } from '../../domain/saleList';
 import { selectCatalog, selectSales } from './basics';
 
@@ -16,6 +16,7 @@ export const selectParts = listed('parts');
 
 export const selectRecentProducts = createSelector([selectProducts, selectSales], mostRecentFirst);
 export const selectListings = createSelector([selectSales, selectCatalog], soldListings);
+export const selectWaitingListings = createSelector([selectSales], countWaitingListings);
 export const selectStockedProducts = createSelector([selectProducts], (products) =>
   products.filter(({ type }) => type === 'stocked'),
 );

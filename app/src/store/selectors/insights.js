@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { checkPrinters, withAddedPrinters } from '../../domain/capacity';
 import { dayOf, monthsEnding } from '../../domain/dates';
-import { recordsIn } from '../../domain/monthly';
+import { differingRecords, fileRecords, recordsBetween, recordsIn } from '../../domain/monthly';
 import { combineEarnings, earningsOf, latestChange, rankProducts } from '../../domain/profitPerHour';
 import { selectSales, selectThisMonth, selectToday } from './basics';
 import { selectShopFees } from './pricing';
@@ -27,8 +27,18 @@ export const selectProductRanking = createSelector(
 
 const selectSyncedFrom = ({ shop }) => shop.since && dayOf(shop.from);
 
+// The check ends yesterday, so a sale logged today leaves this table, and the check, as they were.
+const selectSalesBeforeToday = createSelector(
+  [selectSales, selectToday],
+  (sales, today) => fileRecords(sales, { removed: recordsBetween(sales, today, today) }),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: (before, after) => differingRecords(before, after).length === 0 },
+  },
+);
+
 const selectCapacity = createSelector(
-  [selectSales, (state) => state.printers, selectToday, selectSyncedFrom],
+  [selectSalesBeforeToday, (state) => state.printers, selectToday, selectSyncedFrom],
   (sales, printers, today, syncedFrom) => checkPrinters({ sales, printers, today, syncedFrom }),
 );
 

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isLow, stockOf } from '../../domain/forecast';
 import { allows } from '../../domain/plan';
 import { pendingOrders, printNext, unshippedOrders } from '../../domain/printQueue';
@@ -7,9 +7,15 @@ import { selectCatalog, selectSales, selectToday } from './basics';
 
 const selectMovements = (state) => state.movements;
 
+let lastCount;
+
 export const selectStock = createSelector(
   [selectCatalog, selectSales, selectMovements, selectToday],
-  (catalog, sales, movements, today) => stockOf({ catalog, sales, movements }, today),
+  (catalog, sales, movements, today) => {
+    const books = { catalog, sales, movements };
+    lastCount = { books, today, stock: stockOf(books, today, lastCount) };
+    return lastCount.stock;
+  },
 );
 
 /** Most urgent first. */
@@ -27,6 +33,7 @@ export const selectItemHistory = createSelector(
     const runs = stockLog({ sales, movements })(item.id);
     return { events: historyOf(item, runs), ...shelfOf(item, runs) };
   },
+  { argsMemoize: lruMemoize, memoize: lruMemoize },
 );
 
 export const selectOrdersToShip = createSelector([selectSales], (sales) => unshippedOrders(sales).length);
