@@ -2,8 +2,8 @@ const { PLACEHOLDER_BUYER } = require('../dev/etsy/newReceipt');
 const { Refusal } = require('../dev/etsy/Refusal');
 const { createShopBuilder } = require('../dev/etsy/shopBuilder');
 const { TEST_KEY } = require('../dev/etsy/testLogin');
-const { DAY, NOW, VASE, sell, startRelay } = require('./testing/harness');
-const { VERIFIER, consent, startPath } = require('./testing/signIn');
+const { DAY, NOW, VASE, sell, startRelay } = require('./test/harness');
+const { VERIFIER, consent, startPath } = require('./test/signIn');
 
 test('answers a health check, but not to a browser on another origin', async () => {
   const { request } = await startRelay();

@@ -7,7 +7,7 @@ import { allRecords, changeRecords } from '../../app/src/domain/monthly';
 import { retrace } from '../../app/src/domain/orders';
 import { receiptOf } from '../../app/src/domain/receipt';
 import { saveRecords } from '../../app/src/store/actions/records';
-import { saveManualSale } from '../../app/src/store/actions/sales';
+import { saveManualSale, setGoodsReturned } from '../../app/src/store/actions/sales';
 import { logBatch, logFailedPrint, recount } from '../../app/src/store/actions/stock';
 import { booksChanged } from '../../app/src/store/books';
 import { selectPrinterCheck } from '../../app/src/store/selectors/insights';
@@ -61,6 +61,12 @@ function assignLabels({ dispatch, getState }) {
   dispatch(booksChanged(retrace({ sales: withLabels, ledger })));
 }
 
+/** Says what became of refunded goods, for all but the oldest refund. */
+function answerReturns({ dispatch, getState }, random) {
+  const asking = allRecords(getState().sales).filter((sale) => receiptOf(sale).returnUnknown);
+  for (const { id } of asking.slice(1)) dispatch(setGoodsReturned(id, random.chance(0.5)));
+}
+
 function countTheShelves({ dispatch, getState }, random) {
   const state = getState();
   for (const { item, weeklyUsage } of selectStock(state).values()) {
@@ -99,6 +105,7 @@ export async function sampleBooks({ backend, shop, now, plan, size = {} }) {
   );
   await connect();
   assignLabels(store);
+  answerReturns(store, random);
   logFairsAndPrints(store, { today, random, goTo: (at) => (moment = at) });
   moment = now;
   countTheShelves(store, random);

@@ -1,4 +1,5 @@
 import { EMPTY_PRODUCT } from '../../app/src/domain/costing';
+import { variationKey } from '../../app/src/domain/saleLines';
 
 // prettier-ignore
 const SPOOLS = [
@@ -130,7 +131,10 @@ export function sampleCatalog({
         productId: product.id,
         variations: {},
       })),
-      colors: spoolTypes.map(({ id, color }) => ({ id: color.toLowerCase(), spoolTypeId: id })),
+      colors: spoolTypes.map(({ id, color }) => ({
+        id: variationKey({ name: 'Color', value: color }),
+        spoolTypeId: id,
+      })),
       machineRate: 0,
     },
   };

@@ -1,5 +1,5 @@
-const { APP_ORIGIN, HOUR, startRelay } = require('../testing/harness');
-const { STATE, VERIFIER, consent, startPath } = require('../testing/signIn');
+const { APP_ORIGIN, HOUR, startRelay } = require('../test/harness');
+const { STATE, VERIFIER, consent, startPath } = require('../test/signIn');
 
 describe('signing in', () => {
   test.each(['layertally://connected', `${APP_ORIGIN}/connected.html`])('returns to %s', async (returnTo) => {

@@ -1,5 +1,5 @@
 const { Refusal } = require('../../dev/etsy/Refusal');
-const { APP_ORIGIN, DAY, HOUR, NOW, sell, startRelay } = require('../testing/harness');
+const { APP_ORIGIN, DAY, HOUR, NOW, sell, startRelay } = require('../test/harness');
 
 test('looks the shop up once when it is not given', async () => {
   const { builder, sync } = await startRelay();

@@ -1,5 +1,5 @@
 const { Refusal } = require('../../dev/etsy/Refusal');
-const { DAY, HOUR, MINUTE, NOW, VASE, busyShop, idOf, sell, startRelay } = require('../testing/harness');
+const { DAY, HOUR, MINUTE, NOW, VASE, busyShop, idOf, sell, startRelay } = require('../test/harness');
 
 /** A busy shop that last synced at NOW, an hour ago. */
 async function startBusyRelay() {

@@ -89,6 +89,14 @@ function isOldNews(order, receipt, { floor }) {
   return lastEvent < floor - BACKDATING_SECONDS;
 }
 
+/** The entries of an order that is still settling wait with it. The next sync's overlap brings them again. */
+function withoutSettling(entries, orders, { until }) {
+  const settling = orders.filter((order) => toSeconds(Math.max(order.at, order.paidAt)) > until - SETTLING_SECONDS);
+  const belongsTo = (entry) => (order) =>
+    entry.receiptId === order.id || order.lines.some((line) => line.id === entry.lineId);
+  return entries.filter((entry) => toSeconds(entry.at) < until - OVERLAP_SECONDS || !settling.some(belongsTo(entry)));
+}
+
 async function countOrders(shop, { floor, until }) {
   return (await shop.paidReceipts({ min_created: floor, max_created: until, limit: 1 })).count;
 }
@@ -100,13 +108,14 @@ async function readPage(shop, place) {
   const { entries, slice, lists } = await readNextPart(shop, receipts, { range, place });
   const { postponed } = receipts;
 
-  const orders = receipts
+  const found = receipts
     .all()
     .filter(isPaid)
     .flatMap((receipt) => {
       const order = toOrder(receipt);
       return isOldNews(order, receipt, range) ? [] : [order];
-    })
+    });
+  const orders = found
     .filter((order) => order.at >= place.from && hasAllPaymentFees(order, range, slice))
     .sort((a, b) => b.at - a.at);
 
@@ -118,7 +127,7 @@ async function readPage(shop, place) {
   return {
     page: {
       orders,
-      entries,
+      entries: withoutSettling(entries, found, range),
       startedAt: place.startedAt,
       completeFrom: range.isFirst ? readBackTo : null,
       progress: { done, total },

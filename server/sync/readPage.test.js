@@ -1,7 +1,7 @@
 const fc = require('fast-check');
 
 const { createShopBuilder } = require('../../dev/etsy/shopBuilder');
-const { DAY, HOUR, MINUTE, NOW, SECOND, busyShop, idOf, sell, startRelay } = require('../testing/harness');
+const { DAY, HOUR, MINUTE, NOW, SECOND, busyShop, idOf, sell, startRelay } = require('../test/harness');
 
 // Ten seconds at Etsy's five calls a second.
 const MOST_PAGE_CALLS = 50;

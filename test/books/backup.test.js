@@ -21,7 +21,7 @@ beforeAll(async () => {
   const backend = await startBackend({ shop, now: () => NOW });
   sample = await sampleBooks({ backend, shop, now: NOW, plan: 'pro' }).finally(backend.close);
   const { dispatch, services } = await openBooks({ books: sample.books, plan: 'pro' });
-  await dispatch(shareBackup());
+  await dispatch(shareBackup(() => true));
   [[{ text }]] = services.files.share.mock.calls;
 });
 
@@ -57,13 +57,15 @@ test('a backup holds no token and no purchase, and cannot grant one', async () =
   expect(getState().entitlement.pro).toBe('none');
 });
 
-test('a restore can be undone, even after a restart', async () => {
+test('each restore can be undone, even after a restart', async () => {
   const { dispatch, getState, services } = await openBooks({
     books: { catalog: catalogOf(), sales: manualSales([{ day: TODAY }]) },
   });
   const before = booksIn(getState());
   await dispatch(restoreBackup(await readBackup(fileOf(text))));
+  await dispatch(restoreBackup(await readBackup(fileOf(text))));
   const restarted = await openStore({ ...services });
+  await restarted.dispatch(undoRestore());
   await restarted.dispatch(undoRestore());
   expect([booksIn(restarted.getState()), restarted.getState().beforeRestore]).toEqual([before, null]);
 });
@@ -82,6 +84,7 @@ test.each([
   ['newer', () => fileOf(text.replace(/"version":\d+/, '"version":99'))],
   ['too_large', () => ({ size: 201e6 })],
   ['damaged', () => fileOf(text.replace(/"unitPrice":\d+/, '"unitPrice":"20"'))],
+  ['damaged', () => fileOf(text.replace(/"productId":"[^"]+","unit"/, '"productId":"gone","unit"'))],
   ['damaged', () => fileOf(text.replace('"netGrams":1000', '"netGrams":0'))],
   ['damaged', () => fileOf(text.replace('"id":"spool-0"', '"id":"gone"'))],
   ['damaged', () => fileOf(text.replace('{"productId":"product-3","qty":1}', '{"productId":"product-9","qty":1}'))],

@@ -78,6 +78,8 @@ test('with 10 on hand, 2 sold, then refunded, then cancelled leave 10, however o
   expect(level('fox')).toBe(10);
   dispatch(setGoodsReturned(sold.id, false));
   expect(level('fox')).toBe(8);
+  dispatch(recount('fox', 7));
+  expect(level('fox')).toBe(7);
 });
 
 test('a batch raises the count and uses the materials, and a stocked sale then uses none', async () => {
@@ -209,6 +211,13 @@ test('Print Next ranks by weeks of cover, with the batch for four weeks and what
     { item: { id: 'fox' }, weeklyUsage: 3, qty: 10, minutes: 4800, missing: [{ amount: 300 }] },
     { item: { id: 'idle' }, qty: 0 },
   ]);
+});
+
+test('sales from before a product was stocked show how fast it sells', async () => {
+  const { dispatch, sell, row } = await openShop();
+  sell(24);
+  dispatch(saveStockedItem('products', { id: 'fox', type: 'stocked', startingCount: 5 }));
+  expect(row('fox')).toMatchObject({ level: 5, weeklyUsage: 3 });
 });
 
 test('any run of sales, edits, cancellations and repeated syncs leaves stock equal to its movements', async () => {

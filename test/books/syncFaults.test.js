@@ -169,6 +169,17 @@ describe('a later sync', () => {
     expect(shopBooks(store)).toEqual(shopBooks(await synced()));
   });
 
+  test('leaves an order paid seconds ago, with its payment and fees, to the next one', async () => {
+    const store = await synced();
+    builder.order({ at: NOW + HOUR - 15_000, lines: [{ ...lines[0], listingId: 901 }] });
+    clock.set(NOW + HOUR);
+    await store.dispatch(syncShop());
+    expect(allRecords(store.getState().ledger).filter(({ kind }) => kind !== 'relisting_fee')).toEqual([]);
+    clock.set(NOW + 2 * HOUR);
+    await store.dispatch(syncShop());
+    expect(shopBooks(store)).toEqual(shopBooks(await synced()));
+  });
+
   test('ends with the same figures when the refunded order answers 404', async () => {
     const store = await synced();
     builder.refund(old, { at: NOW + HOUR });

@@ -1,7 +1,7 @@
 import { is } from 'valibot';
 import { indexById } from './collections';
 import { FORMAT_VERSION, migrate, UnreadableBooks } from './formatVersion';
-import { countRecords } from './monthly';
+import { allRecords, countRecords } from './monthly';
 import { booksShape } from './shapes';
 
 const MARK = 'layertally-backup';
@@ -15,22 +15,28 @@ export const booksIn = (state) => Object.fromEntries(Object.keys(booksShape.entr
 export const writeBackup = (state, createdAt) =>
   JSON.stringify({ format: MARK, version: FORMAT_VERSION, createdAt, books: booksIn(state) });
 
-function catalogHoldsTogether({ products, spoolTypes, parts, listings, colors }) {
+function holdsTogether({ catalog: { products, spoolTypes, parts, listings, colors }, sales: byMonth }) {
+  const sales = allRecords(byMonth);
   const resolves = ({ productId, spoolTypeId, partId }) =>
     [
       [products, productId],
       [spoolTypes, spoolTypeId],
       [parts, partId],
-    ].every(([records, id]) => id === undefined || indexById(records).has(id));
+    ].every(([records, id]) => !id || indexById(records).has(id));
   const references = [
     ...products.flatMap((product) => [...product.recipe, ...product.parts, ...product.components]),
     ...listings.flatMap((listing) => [listing, ...Object.values(listing.variations)]),
     ...colors,
+    ...sales.flatMap((sale) => sale.lines),
   ];
   const loops = (product, path) =>
     path.includes(product) ||
     product.components.some(({ productId }) => loops(indexById(products).get(productId), [...path, product]));
-  return references.every(resolves) && !products.some((product) => loops(product, []));
+  return (
+    indexById(sales).size === sales.length &&
+    references.every(resolves) &&
+    !products.some((product) => loops(product, []))
+  );
 }
 
 function parse(text) {
@@ -48,7 +54,7 @@ export async function readBackup(file) {
   const backup = parse(await file.text());
   if (backup?.format !== MARK) throw new UnreadableBooks('not_ours');
   const books = migrate(backup);
-  const isWhole = Number.isFinite(backup.createdAt) && is(booksShape, books) && catalogHoldsTogether(books.catalog);
+  const isWhole = Number.isFinite(backup.createdAt) && is(booksShape, books) && holdsTogether(books);
   if (!isWhole) throw new UnreadableBooks('damaged');
   return { createdAt: backup.createdAt, books: booksIn(books) };
 }

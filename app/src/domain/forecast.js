@@ -1,8 +1,11 @@
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
-import { remember } from './collections';
+import { groupBy, remember } from './collections';
 import { addDays, dayOf, daysBetween, monthOf, startOfDay } from './dates';
 import { sum } from './money';
+import { monthsIn } from './monthly';
+import { goodsCameBack } from './receipt';
+import { cameFromShelf } from './saleLines';
 import { amountText, DEFAULT_LOW_STOCK_WEEKS, isSpool, itemsTouched, levelOf, stockLog } from './stock';
 
 dayjs.extend(relativeTime);
@@ -16,7 +19,21 @@ const usedBy = ({ kind, amount }) =>
 
 const usedInRun = remember((run) => sum(run, usedBy));
 
-function usageMeter(today) {
+// Sales from before a product was stocked took nothing off its shelf, yet they show how fast it sells.
+const madeToOrderIn = remember((sales) =>
+  groupBy(
+    sales
+      .filter((sale) => !goodsCameBack(sale))
+      .flatMap((source) =>
+        source.lines
+          .filter((line) => line.unit && !cameFromShelf(line))
+          .map(({ productId, qty }) => ({ kind: 'sold', productId, amount: -qty, source })),
+      ),
+    (event) => event.productId,
+  ),
+);
+
+function usageMeter(sales, today) {
   const firstDay = addDays(today, 1 - WEEKS_OBSERVED * 7);
   const start = startOfDay(firstDay);
   const usedInWindow = (run) => {
@@ -25,7 +42,11 @@ function usageMeter(today) {
     return sum(run, (event) => (event.source.day >= firstDay ? usedBy(event) : 0));
   };
 
-  return (item, runs) => {
+  const months = monthsIn(sales).filter((month) => month >= monthOf(firstDay));
+  const madeToOrder = (id) => months.map((month) => madeToOrderIn(sales[month]).get(id)).filter(Boolean);
+
+  return (item, moves) => {
+    const runs = item.type === 'stocked' ? [...moves, ...madeToOrder(item.id)] : moves;
     const used = sum(runs, usedInWindow);
     if (used < 1e-6) return 0;
     const added = item.createdAt < start ? firstDay : dayOf(item.createdAt);
@@ -42,7 +63,7 @@ export function stockOf(books, today, earlier) {
   const { spoolTypes, parts, products } = books.catalog;
   const touched = earlier?.today === today ? itemsTouched(earlier.books, books) : null;
   const runsOf = stockLog(books);
-  const weeklyUsageOf = usageMeter(today);
+  const weeklyUsageOf = usageMeter(books.sales, today);
 
   function rowOf(item) {
     const known = touched && !touched.has(item.id) && earlier.stock.get(item.id);

@@ -4,9 +4,10 @@ import { entryCost, kindOf } from './entryKinds';
 import { sum } from './money';
 import { byTime } from './monthly';
 
-const SAME_MOMENT = 2000;
+export const SAME_MOMENT = 2000;
 // Orders for one listing can be paid together, and their renewals then follow in a row.
 const RENEWAL_QUEUE = 60 * 60 * 1000;
+const PAYMENT_KINDS = new Set(['payment', 'processing_fee', 'refund']);
 const SHOP_WIDE = new Set(['ads', 'transfer', 'listing_fee', 'subscription', 'shop_credit', 'chargeback', 'unknown']);
 
 export const labelKey = (entry) => entry.labelId ?? entry.id;
@@ -50,6 +51,11 @@ function claimSale(sold, renewal) {
   return undefined;
 }
 
+function nearestRefund(refunds, credit) {
+  const distance = (refund) => Math.abs(refund.at - credit.at);
+  return refunds.filter(({ order }) => order.at <= credit.at).sort((a, b) => distance(a) - distance(b))[0]?.order;
+}
+
 function traceRelistings(entries, orders, refunds, owners) {
   const perLine = (order, at) => order.lines.map(({ id, listingId }) => ({ id, listingId, at, order, renewed: false }));
   const byListing = (events) => groupBy(events.sort(byTime), (event) => event.listingId);
@@ -57,11 +63,10 @@ function traceRelistings(entries, orders, refunds, owners) {
   const refunded = byListing(refunds.flatMap(({ order, at }) => perLine(order, at)));
 
   for (const entry of entries.filter(({ listingId }) => listingId).sort(byTime)) {
-    const distance = (refund) => Math.abs(refund.at - entry.at);
     const order =
       entry.amount < 0
         ? claimSale(sold.get(entry.listingId) ?? [], entry)
-        : refunded.get(entry.listingId)?.reduce((best, next) => (distance(next) < distance(best) ? next : best)).order;
+        : nearestRefund(refunded.get(entry.listingId) ?? [], entry);
     owners.set(entry.id, order);
   }
 }
@@ -84,6 +89,16 @@ function traceLabels(entries, orders, owners) {
   for (const entry of entries) owners.set(entry.id, orderByLabel.get(labelKey(entry)));
 }
 
+/** Etsy can fail to say whose a payment or refund is. It is then the one order that other entries of that moment name. */
+function tracePayments(entries, byOrder, owners) {
+  if (entries.length === 0) return;
+  const named = [...byOrder].flatMap(([order, own]) => own.map(({ id, at }) => ({ id, at, order }))).sort(byTime);
+  for (const entry of entries) {
+    const [order, rival] = new Set(around(named, entry.at).map((neighbor) => neighbor.order));
+    if (!rival) owners.set(entry.id, order);
+  }
+}
+
 /** Sorts entries into { byOrder: Map(order → entries), loose: entries that belong to no order }. */
 export function traceEntries(orders, entries) {
   const findNamed = namedOrderFinder(orders);
@@ -100,6 +115,10 @@ export function traceEntries(orders, entries) {
     if (order && entry.kind === 'refund') refunds.push({ order, at: entry.at });
   }
 
+  const payments = unnamed.filter((entry) => PAYMENT_KINDS.has(entry.kind) && !namesAnOrder(entry));
+  tracePayments(payments, byOrder, owners);
+  for (const { id, kind, at } of payments)
+    if (kind === 'refund' && owners.get(id)) refunds.push({ order: owners.get(id), at });
   traceRelistings(
     unnamed.filter(({ kind }) => kind === 'relisting_fee'),
     orders,

@@ -2,7 +2,7 @@
 import { indexById, remember } from './collections';
 import { ratio, sum } from './money';
 import { monthsIn } from './monthly';
-import { colorKey, isShopLine, listingKey, settlementOf, variationKey } from './saleLines';
+import { isShopLine, listingKey, settlementOf, variationKey } from './saleLines';
 
 function addTo(listings, { id, title, unitPrice, digital, sold, variations }) {
   const known = listings.get(id);
@@ -58,7 +58,7 @@ export function soldListings(sales, catalog) {
 export function settleVariation(link, variation, settlement) {
   return {
     link: { ...link, variations: { ...link.variations, [variationKey(variation)]: settlement } },
-    color: settlement.spoolTypeId ? { id: colorKey(variation), spoolTypeId: settlement.spoolTypeId } : null,
+    color: settlement.spoolTypeId ? { id: variationKey(variation), spoolTypeId: settlement.spoolTypeId } : null,
   };
 }
 

@@ -3,6 +3,9 @@
 const SPACING = /[\s'’`´]/g;
 // A unit or currency may stand on either side of the figure, but never inside it.
 const FIGURE = /^(?:[a-z]{2,3}\.)?([^\d.,]*)([.,]?\d[\d.,]*)\D*$/i;
+const TWO_NUMBERS = /\d\s+(?!\d{3}(?!\d))\d/;
+// These would change the figure: a fraction, "k" for thousands, or a letter typed for a digit.
+const NOT_A_UNIT = /[¼-¾⅐-⅞]|\d[.,]?(k|[oil]+)\b|\b[oil]+[.,]?\d/i;
 
 const isGrouped = (groups) =>
   /^[1-9]\d{0,2}$/.test(groups[0]) &&
@@ -31,7 +34,7 @@ function readDigits(digits, decimalMark) {
  * Only one mark before three digits, as in `12,345`, has two readings. Unreadable text has none.
  */
 export function numberReadings(text, decimalMark) {
-  if (/\d\s+(?!\d{3}(?!\d))\d/.test(text)) return [];
+  if (TWO_NUMBERS.test(text) || NOT_A_UNIT.test(text)) return [];
   const match = FIGURE.exec(text.replace(SPACING, ''));
   if (!match) return [];
   const sign = /[-−–]/.test(match[1]) ? -1 : 1;
@@ -46,10 +49,12 @@ export const HEAVIEST_LIKELY_GRAMS = 10_000;
 
 export const GRAMS_PER_UNIT = { g: 1, kg: 1000, oz: 28.349523125, lb: 453.59237 };
 
+const WEIGHT_NAMES = { kg: /kg|kilo/i, oz: /oz|ounce/i, lb: /lb|pound/i };
+
 /** A weight in grams. A typed `kg`, `oz` or `lb` is converted, since ignoring it would be wrong many times over. */
 export function readGrams(text, decimalMark) {
   const value = readNumber(text, decimalMark);
-  const unit = /(kg|oz|lb)s?\.?\s*$/i.exec(text)?.[1].toLowerCase() ?? 'g';
+  const unit = Object.keys(WEIGHT_NAMES).find((name) => WEIGHT_NAMES[name].test(text)) ?? 'g';
   return value === null ? null : Math.round(value * GRAMS_PER_UNIT[unit] * 1000) / 1000;
 }
 

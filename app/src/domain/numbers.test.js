@@ -30,10 +30,26 @@ describe.each(['.', ','])('where the decimal mark is "%s"', (mark) => {
     ['-$3.50', -3.5],
   ])('%p reads as %p', (text, value) => expect(readNumber(text, mark)).toBe(value));
 
-  test.each(['', ' ', 'abc', '.', '1.2.3', '1,2,3', '1e5', '3-4', '2 x 5', '12 5', '1..5', '1,23.4,5', '1/2'])(
-    '%p is not a number',
-    (text) => expect(readNumber(text, mark)).toBeNull(),
-  );
+  test.each([
+    '',
+    ' ',
+    'abc',
+    '.',
+    '1.2.3',
+    '1,2,3',
+    '1e5',
+    '3-4',
+    '2 x 5',
+    '12 5',
+    '1..5',
+    '1,23.4,5',
+    '1/2',
+    '7½',
+    '1.2k',
+    '1O',
+    'l5',
+    '2.oo',
+  ])('%p is not a number', (text) => expect(readNumber(text, mark)).toBeNull());
 
   test.each([
     ['2h 15m', 135],
@@ -63,7 +79,9 @@ test('the region decides one mark before three digits, and the other reading fol
 test('a weight in another unit becomes grams', () => {
   expect(readGrams('1,2 KG', '.')).toBe(1200);
   expect(readGrams('2 oz', '.')).toBe(56.699);
-  expect(readGrams('120g', '.')).toBe(120);
+  expect(['120g', '1 kilo', '1kg spool', '2lb', '8 ounces'].map((text) => readGrams(text, '.'))).toEqual([
+    120, 1000, 1000, 907.185, 226.796,
+  ]);
 });
 
 test('whatever the app writes, it reads back', () => {

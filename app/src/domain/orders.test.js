@@ -59,6 +59,18 @@ describe('tracing entries', () => {
     expect([receiptIn(books, 'far').fees.listing, receiptIn(books, 'near').fees.listing]).toEqual([0, -20]);
   });
 
+  test('a payment that Etsy could not place goes to the only order named in that moment', () => {
+    const unplaced = (orders) =>
+      booksOf({
+        orders,
+        entries: [entry('payment', 2500), ...orders.flatMap((each) => entriesFor(each, { item_fee: -130 }))],
+      });
+    expect([looseKinds(unplaced([order()])), looseKinds(unplaced([order(), order({ id: '2' })]))]).toEqual([
+      [],
+      ['payment'],
+    ]);
+  });
+
   test('an unknown type is kept for the shop, even when it names an order', () => {
     const books = booksOf({
       orders: [order()],

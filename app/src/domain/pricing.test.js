@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {
-  BASE_LEDGER,
   booksOf,
   catalogOf,
   DAY,
@@ -116,7 +115,7 @@ test('a sale at the suggested price, under those fees, earns the target margin t
       const sold = order({ lines: [{ unitPrice: price }], shippingCharged: each.shippingCharged });
       const charged = Math.round(each.fees.rate * (price + each.shippingCharged)) + each.fees.fixed;
       const catalog = catalogOf({ products: [product({ recipe: [], packagingCost: 0, laborCost: each.cost })] });
-      const sale = saleOf(sold, entriesFor(sold, { payment: BASE_LEDGER.payment, processing_fee: -charged }), {
+      const sale = saleOf(sold, entriesFor(sold, { processing_fee: -charged }), {
         catalog,
       });
       expect(

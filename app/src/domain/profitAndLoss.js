@@ -1,7 +1,8 @@
 // The month's bottom line. `books` is { sales, ledger, movements, expenses }.
 import { groupBy, remember } from './collections';
-import { monthOf } from './dates';
+import { addMonths, monthOf } from './dates';
 import { entryCost, kindOf } from './entryKinds';
+import { SAME_MOMENT } from './ledger';
 import { ratio, sum } from './money';
 import { monthsIn, recordsIn } from './monthly';
 import { receiptOf } from './receipt';
@@ -33,24 +34,34 @@ export const REPORT_LINES = [...SALE_LINES, ...SHOP_LINES];
 /** Shown under the bottom line, and no part of it. */
 export const MEMO_LINES = [
   { key: 'shippingDifference', name: 'Shipping difference', of: (figures) => figures.shippingDifference ?? 0 },
-  { key: 'outsideProfit', name: 'Payouts and top-ups' },
+  { key: 'outsideProfit', name: 'Payouts and other transfers' },
 ];
 
-const LINE_OF_GROUP = { ads: 'advertising', label: 'unassignedLabels', transfer: 'outsideProfit' };
-const GROSS_OF_TAX = { buyer_tax: 'payment', buyer_fee: 'payment', buyer_tax_refund: 'refund' };
+// A payment without its order has no cost to set against it, so it waits outside profit for that order.
+const LINE_OF_GROUP = {
+  ads: 'advertising',
+  label: 'unassignedLabels',
+  transfer: 'outsideProfit',
+  payment: 'outsideProfit',
+};
 
 /** A month's entries that belong to no order, as a Map from the key of the line that takes them. */
 export const looseEntriesByLine = remember((entries) => {
-  const posted = new Set(entries.map(({ kind, receiptId }) => `${kind} ${receiptId}`));
+  const refunded = new Set(entries.filter(({ kind }) => kind === 'refund').map(({ receiptId }) => receiptId));
   return groupBy(entries, (entry) => {
-    // The buyer's tax is never profit. It counts only to cancel the tax inside a payment whose order is missing.
-    const gross = GROSS_OF_TAX[entry.kind];
-    if (gross && !posted.has(`${gross} ${entry.receiptId}`)) return 'outsideProfit';
+    // The buyer's tax is never profit. It counts only to cancel the tax inside a refund whose order is missing.
+    if (entry.kind === 'buyer_tax_refund' && !refunded.has(entry.receiptId)) return 'outsideProfit';
     return LINE_OF_GROUP[kindOf(entry).group] ?? 'shopCharges';
   });
 });
 
-export const expensesIn = (expenses, month) =>
+/** Leaves out the labels that were bought as last month's locked orders shipped. */
+function withoutLockedLabels(labels, books, month) {
+  const locked = recordsIn(books.sales, addMonths(month, -1)).filter((sale) => sale.locked);
+  return labels.filter(({ at }) => !locked.some(({ shippedAt }) => Math.abs(shippedAt - at) <= SAME_MOMENT));
+}
+
+const expensesIn = (expenses, month) =>
   expenses.filter(({ day, monthly, endedOn }) =>
     monthly ? monthOf(day) <= month && (!endedOn || month <= monthOf(endedOn)) : monthOf(day) === month,
   );
@@ -66,12 +77,13 @@ function shopItems(books, month, key) {
       .map((movement) => ({ id: movement.id, amount: -movement.cost, movement }));
   }
   const entries = looseEntriesByLine(recordsIn(books.ledger, month)).get(key) ?? [];
-  const items = entries.map((entry) => ({ id: entry.id, amount: -entryCost(entry), entry }));
-  if (key !== 'unassignedLabels') return items;
+  const itemOf = (entry) => ({ id: entry.id, amount: -entryCost(entry), entry });
+  if (key !== 'unassignedLabels') return entries.map(itemOf);
 
+  const labels = withoutLockedLabels(entries, books, month);
   // Buyers have already paid for the labels of orders whose own label is not known.
-  const covered = Math.min(sum(entries, entryCost), totalsOf(recordsIn(books.sales, month)).shippingWithoutLabel);
-  return covered === 0 ? items : [...items, { id: 'covered', amount: covered }];
+  const covered = Math.min(sum(labels, entryCost), totalsOf(recordsIn(books.sales, month)).shippingWithoutLabel);
+  return labels.map(itemOf).concat(covered === 0 ? [] : { id: 'covered', amount: covered });
 }
 
 /** Everything behind one line of a month, newest first, and its total. */

@@ -17,6 +17,7 @@ test('advertising holds Etsy Ads and Offsite Ads once each, and payouts are neve
       entry('transfer', -90_000),
       entry('unknown', -55),
       entry('buyer_tax', -30),
+      entry('payment', 2500, { receiptId: 'missing' }),
     ],
   );
   expect(amountsIn(books)).toMatchObject({ revenue: 2000, advertising: -495, shopCharges: -55, net: 1067 - 495 - 55 });
@@ -67,4 +68,11 @@ test('with locked orders, the month is what the open sales kept', () => {
     advertising: 0,
     totals: { orders: 12, locked: 2 },
   });
+});
+
+test('locked orders’ labels do not leak into the next month', () => {
+  const twelve = Array.from({ length: 12 }, (_, index) =>
+    order({ id: `o${index}`, at: NOW - 9 * DAY + index, shippedAt: index < 10 ? null : NOW }),
+  );
+  expect(amountsIn(booksWith(twelve, [entry('label', -460, { at: NOW })], { opensAll: false })).net).toBe(0);
 });

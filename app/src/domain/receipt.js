@@ -6,6 +6,8 @@ import { allocate, ratio, roundMoney, sum } from './money';
 
 // Etsy converts a payment and its tax apart, so their difference can be this far from the converted order.
 const CONVERSION_SLACK = 2;
+// How far a rate may have moved by the time that an order is refunded.
+const RATE_DRIFT = 0.03;
 
 function readEntries(entries) {
   const fees = { transaction: 0, processing: 0, listing: 0, offsite_ads: 0, other: 0 };
@@ -20,7 +22,8 @@ function readEntries(entries) {
     else if (group === 'label') ledger.labels = (ledger.labels ?? 0) + cost;
     else if (group in fees) {
       fees[group] += cost;
-      ledger.hasFees = true;
+      // A renewal is matched by time, so it is no sign that the order's own fees have posted.
+      ledger.hasFees ||= entry.kind !== 'relisting_fee' && entry.kind !== 'fee_tax';
     }
   }
   return ledger;
@@ -55,8 +58,7 @@ export const statusOf = (sale) =>
 /** Whether the goods are back on the shelf. A cancelled order's are, until the seller says otherwise. */
 export const goodsCameBack = (sale, status = statusOf(sale)) => sale.goodsReturned ?? status === 'cancelled';
 
-const isDownload = (line) => line.digital && !line.unit?.cost;
-export const lineCost = (line) => (isDownload(line) ? 0 : costOfUnits(line.unit, line.qty));
+export const lineCost = (line) => (line.digital ? 0 : costOfUnits(line.unit, line.qty));
 
 /** The printer minutes behind a line, or null when they are not known. */
 export function lineMinutes(line) {
@@ -71,12 +73,16 @@ export function lineMinutes(line) {
 export const receiptOf = remember((sale) => {
   const ledger = readEntries(sale.entries);
   const { rate, items, discount, giftWrap, shippingCharged } = amountsOf(sale, ledger);
-  const revenue = sum(items) - discount + giftWrap;
+  const ordered = sum(items) - discount + giftWrap;
+  const paymentGap = ledger.gross === 0 ? 0 : ledger.paid - ordered - shippingCharged;
+  // What Etsy kept back of the price, such as VAT that was inside it, was never revenue.
+  const withheld = Math.max(0, -paymentGap);
+  const revenue = ordered - withheld;
 
   const isShop = sale.source === 'shop';
   const isMarkedCancelled = sale.status === 'cancelled';
   const neverCharged = isMarkedCancelled && ledger.gross === 0 && ledger.refunded === 0;
-  const slack = sale.currency ? CONVERSION_SLACK : 0;
+  const slack = sale.currency ? RATE_DRIFT * (revenue + shippingCharged) : 0;
   // A converted order is refunded at a later rate, so its status says whether all of it went back.
   const coversOrder =
     ledger.refunded >= revenue + shippingCharged - slack || (isMarkedCancelled && Boolean(sale.currency));
@@ -86,7 +92,9 @@ export const receiptOf = remember((sale) => {
   const refund = neverCharged ? revenue : ledger.refunded - (fullyRefunded ? shippingCharged : 0);
 
   const typedLabel = sale.label?.amount ?? null;
-  const labelCost = typedLabel === null ? ledger.labels : typedLabel + (ledger.labels ?? 0);
+  // A parcel whose label was voided went out under another.
+  const ledgerLabel = ledger.labels === 0 && !isCancelled ? null : ledger.labels;
+  const labelCost = typedLabel === null ? ledgerLabel : typedLabel + (ledger.labels ?? 0);
   const passesThrough = shippingCharged > 0 && !fullyRefunded;
   const shippingCost = passesThrough ? 0 : (labelCost ?? 0);
   const needsParcel = sale.lines.some((line) => !line.digital) && (!isCancelled || Boolean(sale.shippedAt));
@@ -100,12 +108,15 @@ export const receiptOf = remember((sale) => {
   const costUnknown = costs.includes(null);
   const labelUnknown = isShop && needsParcel && !passesThrough && labelCost === null;
   const feesPending = isShop && !neverCharged && !ledger.hasFees;
+  const refundPending = isCancelled && !fullyRefunded && !sale.shippedAt;
+  const returnUnknown = isCancelled && needsParcel && sale.goodsReturned === undefined;
 
   return {
     rate,
     items,
     discount,
     giftWrap,
+    withheld,
     revenue,
     /** All that went back to the buyer, shipping included and tax left out. */
     refunded: ledger.refunded,
@@ -124,21 +135,32 @@ export const receiptOf = remember((sale) => {
     goodsCost,
     net,
     margin: ratio(net, revenue),
-    /** How far the ledger's payment is from the order's own total. Nearly always 0. */
-    paymentGap: ledger.gross === 0 ? 0 : ledger.paid - revenue - shippingCharged,
+    /** What the ledger's payment holds beyond the order and its known tax. Nearly always 0. */
+    overpaid: Math.max(0, paymentGap),
     costUnknown,
     labelUnknown,
     feesPending,
-    isCeiling: costUnknown || labelUnknown || feesPending,
+    refundPending,
+    returnUnknown,
+    isCeiling: costUnknown || labelUnknown || feesPending || refundPending || returnUnknown,
     /** No figure can be given in the books' currency, so totals leave the sale out. */
-    rateUnknown: rate === null || ledger.hasForeign,
-    returnUnknown: isCancelled && Boolean(sale.shippedAt) && needsParcel && sale.goodsReturned === undefined,
+    rateUnknown: (rate === null && !neverCharged) || ledger.hasForeign,
   };
 });
 
+const LACKS = {
+  costUnknown: 'a cost of goods',
+  labelUnknown: 'its label cost',
+  feesPending: 'Etsy’s fees',
+  refundPending: 'its refund',
+  returnUnknown: 'word on whether the goods came back',
+};
+
+/** The flags that make a receipt's net a ceiling. */
+export const UNKNOWNS = Object.keys(LACKS);
+
 /** What keeps a receipt's net from being exact, in words. */
-export const missingFrom = ({ costUnknown, labelUnknown, feesPending }) =>
-  [costUnknown && 'a cost of goods', labelUnknown && 'its label cost', feesPending && 'Etsy’s fees'].filter(Boolean);
+export const missingFrom = (receipt) => UNKNOWNS.filter((flag) => receipt[flag]).map((flag) => LACKS[flag]);
 
 /** Each line's part of its order. Order-wide amounts are shared by revenue, and the lines add up to the receipt. */
 export const lineSharesOf = remember((sale) => {

@@ -37,7 +37,8 @@ describe('the worked figures', () => {
       net: 1067,
       margin: 0.5335,
       isCeiling: false,
-      paymentGap: 0,
+      withheld: 0,
+      overpaid: 0,
     });
   });
 
@@ -87,12 +88,30 @@ test('the buyer’s tax is never revenue, fee or refund, and gift wrap is revenu
     revenue: 2300,
     refund: 400,
     feeTotal: 283,
-    paymentGap: 0,
+    withheld: 0,
+    overpaid: 0,
   });
 });
 
 test('a cancelled order that was never charged earns and costs nothing', () => {
   expect(receipt({ status: 'cancelled' }, {})).toMatchObject({ net: 0, neverCharged: true, feesPending: false });
+});
+
+test('tax that was inside the price is not revenue', () => {
+  expect(receipt({}, { ...BASE_LEDGER, buyer_tax: -319 })).toMatchObject({ withheld: 319, revenue: 1681, net: 748 });
+});
+
+test('a label that was voided is not a known label of 0', () => {
+  const voided = [label(400), entry('label_refund', 400, { labelId: 'L' })];
+  expect(receipt({ shippingCharged: 0, shippedAt }, FREE_SHIPPING_LEDGER, ...voided).labelUnknown).toBe(true);
+});
+
+test('a full refund in the ledger cancels an order that Etsy still calls completed', () => {
+  expect(receipt({ shippedAt }, [BASE_LEDGER, CANCELLATION], label(460))).toMatchObject({
+    isCancelled: true,
+    net: -480,
+    isCeiling: true,
+  });
 });
 
 test('margin is not known when revenue is 0', () => {
@@ -104,6 +123,8 @@ test('margin is not known when revenue is 0', () => {
 });
 
 test.each([
+  ['a renewal with no other fee', {}, { relisting_fee: -20 }, { feesPending: true }],
+  ['a refund that has not posted', { status: 'cancelled' }, BASE_LEDGER, { refundPending: true, isCeiling: true }],
   ['fees that have not posted', {}, {}, { feesPending: true, isCeiling: true, feeTotal: 0 }],
   [
     'a listing with no product',
@@ -136,12 +157,14 @@ describe('an order listed in another currency', () => {
       discount: 220,
       revenue: 1980,
       shippingCharged: 550,
-      paymentGap: 0,
+      withheld: 0,
+      overpaid: 0,
     });
   });
 
   test('has no figure until its payment posts', () => {
     expect(receipt(inEuros, {}).rateUnknown).toBe(true);
+    expect(receipt({ ...inEuros, status: 'cancelled' }, {})).toMatchObject({ rateUnknown: false, net: 0 });
   });
 
   test('refunded at a later rate, loses the difference', () => {

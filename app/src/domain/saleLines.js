@@ -3,16 +3,17 @@ import isEqual from 'fast-deep-equal';
 import { indexById } from './collections';
 import { contains, unitOf } from './costing';
 
+const DOWNLOAD = { printMinutes: 0, cost: {}, uses: [] };
+
 const normalize = (text) => text.trim().toLowerCase();
 
 /** An order line can lack a listing id, and then its title stands in. */
 export const listingKey = (line) => line.listingId ?? `title:${normalize(line.title)}`;
 export const variationKey = ({ name, value }) => `${normalize(name)}: ${normalize(value)}`;
-export const colorKey = ({ value }) => normalize(value);
 
 /** How the seller settled a variation: {} for no difference, { productId }, { spoolTypeId }, or undefined. */
 export const settlementOf = (listing, variation, catalog) =>
-  listing?.variations[variationKey(variation)] ?? indexById(catalog.colors).get(colorKey(variation));
+  listing?.variations[variationKey(variation)] ?? indexById(catalog.colors).get(variationKey(variation));
 
 /** What the seller's links say that an order line is: { productId, spoolTypeId?, unsettled? }, or null. */
 function linkOf(line, catalog) {
@@ -28,6 +29,8 @@ function linkOf(line, catalog) {
   return link;
 }
 
+const ifChanged = (line, next) => (isEqual(next, line) ? line : next);
+
 export const isShopLine = (line) => line.title !== undefined;
 
 /** The line with today's product and cost frozen into it. An unchanged line stays the same object. */
@@ -36,24 +39,50 @@ export function freezeLine(line, catalog) {
   const link = isShopLine(line) ? linkOf(line, catalog) : { productId };
   const product = indexById(catalog.products).get(link?.productId);
   const frozen = product
-    ? { ...sold, ...link, unit: unitOf(product, catalog, link.spoolTypeId) }
+    ? {
+        ...sold,
+        ...link,
+        unit: line.digital ? { name: product.name, ...DOWNLOAD } : unitOf(product, catalog, link.spoolTypeId),
+      }
     : { ...sold, productId: null, unit: null };
-  return isEqual(frozen, line) ? line : frozen;
+  return ifChanged(line, frozen);
+}
+
+export const cameFromShelf = ({ productId, unit }) => unit.uses.some(({ itemId }) => itemId === productId);
+
+/** A past line with today's link and costs. The machine rate of its day stays, as does whether it came off the shelf. */
+export function correctLine(line, catalog) {
+  if (!line.unit?.cost) return freezeLine(line, catalog);
+  const machineRate = Math.round(((line.unit.cost.machine ?? 0) * 60) / (line.unit.printMinutes || 1));
+  const fresh = freezeLine(line, { ...catalog, machineRate });
+  if (fresh.productId !== line.productId || cameFromShelf(fresh) === cameFromShelf(line)) return fresh;
+  return ifChanged(line, { ...fresh, unit: { ...fresh.unit, uses: line.unit.uses } });
 }
 
 /** Fills in only what a past line did not know. What it knew stays as it was frozen. */
 function fillLine(line, catalog) {
-  const isCosted = Boolean(line.unit?.cost);
-  if (isCosted && !line.unsettled && line.unit.printMinutes !== null) return line;
+  const { unit } = line;
+  if (unit?.cost && !line.unsettled && unit.printMinutes !== null) return line;
 
-  const fresh = freezeLine(line, catalog);
+  const fresh = correctLine(line, catalog);
   if (!fresh.unit) return line;
-  const isSameThing = fresh.productId === line.productId && fresh.spoolTypeId === line.spoolTypeId;
-  if (!isCosted || (line.unsettled && !isSameThing)) return fresh;
-  if (!isSameThing) return line;
+  if (!unit?.cost) return fresh;
+  if (fresh.productId !== line.productId) {
+    const isAnotherSize =
+      line.unsettled && fresh.productId !== indexById(catalog.listings).get(listingKey(line)).productId;
+    return isAnotherSize ? fresh : line;
+  }
 
-  const filled = { ...fresh, unit: { ...line.unit, printMinutes: line.unit.printMinutes ?? fresh.unit.printMinutes } };
-  return isEqual(filled, line) ? line : filled;
+  const isRecolored = fresh.spoolTypeId !== line.spoolTypeId;
+  if (isRecolored && !line.unsettled) return line;
+  const color = isRecolored && {
+    cost: { ...unit.cost, filament: fresh.unit.cost?.filament ?? 0 },
+    uses: fresh.unit.uses,
+  };
+  return ifChanged(line, {
+    ...fresh,
+    unit: { ...unit, printMinutes: unit.printMinutes ?? fresh.unit.printMinutes, ...color },
+  });
 }
 
 function changeLines(sale, change) {
@@ -65,7 +94,7 @@ export const fillSale = (sale, catalog) => changeLines(sale, (line) => fillLine(
 
 /** Freezes the chosen lines again, for a seller who asks to correct a wrong link or a typing slip. */
 export const correctSale = (sale, catalog, isChosen) =>
-  changeLines(sale, (line) => (isChosen(line, catalog) ? freezeLine(line, catalog) : line));
+  changeLines(sale, (line) => (isChosen(line, catalog) ? correctLine(line, catalog) : line));
 
 export function lineName(line, catalog) {
   if (!line.unit) return line.title;

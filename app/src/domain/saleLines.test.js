@@ -23,6 +23,21 @@ test('a costed sale changes only when the seller asks to correct it', () => {
   expect(correctSale(sale, dearer, drawsOn('another'))).toBe(sale);
 });
 
+test('a correction keeps the machine rate and the stock rule of its day', () => {
+  const sale = saleOf(order(), []);
+  const corrected = correctSale(
+    sale,
+    catalogOf({ machineRate: 25, products: [product({ type: 'stocked', packagingCost: 110 })] }),
+    drawsOn('fox'),
+  );
+  expect([costIn(corrected), corrected.lines[0].unit.uses]).toEqual([660, sale.lines[0].unit.uses]);
+});
+
+test('a download costs and uses nothing, whatever it is linked to', () => {
+  const sale = saleOf(order({ lines: [{ digital: true }] }), []);
+  expect([costIn(sale), sale.lines[0].unit.uses]).toEqual([0, []]);
+});
+
 test('a print time added later is filled in, and the frozen cost stays', () => {
   const sale = saleOf(order(), [], { catalog: catalogOf({ products: [product({ printMinutes: null })] }) });
   const filled = fillSale(sale, dearer);
@@ -53,8 +68,21 @@ describe('a variation', () => {
     expect([costIn(settled(settlement)), settled(settlement).lines[0].unsettled]).toEqual([cost, undefined]);
   });
 
+  test('changes only the filament when it is settled as a color, and nothing when its listing is relinked', () => {
+    const later = { ...tables, products: [product({ laborCost: 900 }), tables.products[1]] };
+    const linkedTo = (productId, variations) =>
+      fillSale(sale, catalogOf({ ...later, listings: [{ id: '900', productId, variations }] }));
+    expect([
+      costIn(linkedTo('fox', { 'finish: gold': { spoolTypeId: 'gold' } })),
+      costIn(linkedTo('large', {})),
+    ]).toEqual([1000, 650]);
+  });
+
   test('that is a color is remembered for the whole shop', () => {
-    const [line] = fillSale(sale, catalogOf({ ...tables, colors: [{ id: 'gold', spoolTypeId: 'gold' }] })).lines;
+    const [line] = fillSale(
+      sale,
+      catalogOf({ ...tables, colors: [{ id: 'finish: gold', spoolTypeId: 'gold' }] }),
+    ).lines;
     expect(line.unit.uses).toEqual([{ itemId: 'gold', amount: 140 }]);
   });
 });

@@ -18,7 +18,10 @@ export const SALE_FILTERS = {
   },
   refunded: { label: 'Refunded', test: flagged((receipt) => receipt.refund > 0 || receipt.isCancelled) },
   loss: { label: 'Losses', test: flagged((receipt) => receipt.net < 0 && !receipt.rateUnknown) },
-  awaitingFees: { label: 'Fees not posted', test: flagged((receipt) => receipt.feesPending || receipt.rateUnknown) },
+  awaitingEtsy: {
+    label: 'Not posted yet',
+    test: flagged((receipt) => receipt.feesPending || receipt.refundPending || receipt.rateUnknown),
+  },
 };
 
 /** "Crystal Dragon × 2", or "Crystal Dragon + 1 more". */

@@ -4,7 +4,7 @@ import { groupBy, indexById, matcherFor, remember } from './collections';
 import { filamentCost, materialsOf, partCost, spoolName } from './costing';
 import { roundMoney, sum } from './money';
 import { differingRecords, monthsIn } from './monthly';
-import { goodsCameBack } from './receipt';
+import { goodsCameBack, statusOf } from './receipt';
 
 export const DEFAULT_LOW_STOCK_WEEKS = 2;
 
@@ -25,8 +25,10 @@ export function claimsOf(sale) {
 
 // `effectiveAt` is when the shelf itself changed. An order that has not shipped is still ahead of any recount.
 function saleEvents(sale) {
-  const isOnShelf = sale.status !== 'shipped' && !sale.shippedAt;
-  const leftAt = isOnShelf ? Infinity : (sale.shippedAt ?? sale.at);
+  const status = statusOf(sale);
+  const refundedAt = () => sale.entries.findLast(({ kind }) => kind === 'refund')?.at ?? sale.at;
+  const leftAt =
+    status === 'pending' ? Infinity : (sale.shippedAt ?? (status === 'cancelled' ? refundedAt() : sale.at));
   const sold = claimsOf(sale).map(({ itemId, amount }) => ({
     kind: 'sold',
     itemId,
@@ -35,9 +37,9 @@ function saleEvents(sale) {
     effectiveAt: leftAt,
     source: sale,
   }));
-  if (!goodsCameBack(sale)) return sold;
+  if (!goodsCameBack(sale, status)) return sold;
 
-  const at = sale.entries.findLast(({ kind }) => kind === 'refund')?.at ?? sale.at;
+  const at = refundedAt();
   const effectiveAt = Math.max(at, leftAt);
   return [...sold, ...sold.map((event) => ({ ...event, kind: 'restored', amount: -event.amount, at, effectiveAt }))];
 }
@@ -67,8 +69,10 @@ export function stockLog({ sales, movements }) {
 
 /** The ids of the items whose events differ between two states of the books. */
 export function itemsTouched(before, after) {
+  const sales = differingRecords(before.sales, after.sales);
   const changes = [
-    ...differingRecords(before.sales, after.sales).flatMap(claimsOf),
+    ...sales.flatMap(claimsOf),
+    ...sales.flatMap(({ lines }) => lines.map(({ productId }) => ({ itemId: productId }))),
     ...differingRecords(before.movements, after.movements).flatMap((movement) => movement.changes),
   ];
   return new Set(changes.map(({ itemId }) => itemId));

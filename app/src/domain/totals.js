@@ -1,7 +1,7 @@
 import { remember } from './collections';
 import { FEE_GROUPS } from './entryKinds';
 import { ratio } from './money';
-import { receiptOf } from './receipt';
+import { receiptOf, UNKNOWNS } from './receipt';
 
 /** Whether a sale's amounts may be shown and added. */
 export const isCounted = (sale) => !sale.locked && !receiptOf(sale).rateUnknown;
@@ -18,7 +18,13 @@ export const totalsOf = remember((sales) => {
     shippingDifference: 0,
     shippingWithoutLabel: 0,
   };
-  const counts = { count: 0, orders: 0, locked: 0, rateUnknown: 0, costUnknown: 0, labelUnknown: 0, feesPending: 0 };
+  const counts = {
+    count: 0,
+    orders: 0,
+    locked: 0,
+    rateUnknown: 0,
+    ...Object.fromEntries(UNKNOWNS.map((flag) => [flag, 0])),
+  };
 
   for (const sale of sales) {
     if (sale.source === 'shop') counts.orders += 1;
@@ -28,9 +34,7 @@ export const totalsOf = remember((sales) => {
     }
     const receipt = receiptOf(sale);
     counts.count += 1;
-    counts.costUnknown += Number(receipt.costUnknown);
-    counts.labelUnknown += Number(receipt.labelUnknown);
-    counts.feesPending += Number(receipt.feesPending);
+    if (receipt.isCeiling) for (const flag of UNKNOWNS) counts[flag] += Number(receipt[flag]);
     amounts.revenue += receipt.revenue;
     amounts.refund += receipt.refund;
     amounts.goodsCost += receipt.goodsCost;
@@ -43,7 +47,7 @@ export const totalsOf = remember((sales) => {
     for (const group of FEE_GROUPS) fees[group] += receipt.fees[group];
   }
 
-  const isCeiling = counts.costUnknown + counts.labelUnknown + counts.feesPending > 0;
+  const isCeiling = UNKNOWNS.some((flag) => counts[flag] > 0);
   return { ...amounts, ...counts, fees, isCeiling, margin: ratio(amounts.net, amounts.revenue) };
 });
 
@@ -52,9 +56,16 @@ export function gapsIn(totals, format) {
   const gaps = [
     ['needsCost', totals.costUnknown, 'sale has no cost yet', 'sales have no cost yet'],
     ['needsLabel', totals.labelUnknown, 'order has no label cost', 'orders have no label cost'],
-    ['awaitingFees', totals.feesPending, 'order has no fees posted yet', 'orders have no fees posted yet'],
+    ['toCheck', totals.returnUnknown, 'refund: did the goods come back?', 'refunds: did the goods come back?'],
     [
-      'awaitingFees',
+      'awaitingEtsy',
+      totals.refundPending,
+      'canceled order has no refund posted yet',
+      'canceled orders have no refund posted yet',
+    ],
+    ['awaitingEtsy', totals.feesPending, 'order has no fees posted yet', 'orders have no fees posted yet'],
+    [
+      'awaitingEtsy',
       totals.rateUnknown,
       'order in another currency is left out',
       'orders in another currency are left out',

@@ -18,7 +18,7 @@ export const EMPTY_TABLES = {
   expenses: [],
   /** What an unfinished sync has fetched and may not show yet. */
   fetched: { orders: [], entries: [] },
-  /** { at, books }: what the last restore replaced, until it is undone or let go. */
+  /** { at, books }: what the last restore replaced, earlier restores included, until it is undone or let go. */
   beforeRestore: null,
 };
 

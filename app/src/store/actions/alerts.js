@@ -41,7 +41,7 @@ const notify =
     const upcoming = upcomingSummaries(state, state.settings.alerts, clock.now(), selectFormat(state));
 
     const matters = immediate.length + upcoming.length > 0;
-    if (!state.alerts.hasAsked && (isAllowed || ask === 'now' || (ask === 'if_needed' && matters))) {
+    if (isAllowed || ask === 'now' || (ask === 'if_needed' && matters && !state.alerts.hasAsked)) {
       isAllowed ||= await notifier.ask();
       dispatch(permissionAsked());
     }
@@ -54,7 +54,7 @@ const notify =
     jobs.scheduledAlerts = upcoming;
   };
 
-/** Brings alerts in line with the books. Permission is asked for once, `now` or `if_needed`, and never at a launch. */
+/** Brings alerts in line with the books. Permission is asked for `now`, or once `if_needed`, and never at a launch. */
 export const refreshAlerts =
   ({ ask } = {}) =>
   (dispatch, getState, { notifier, jobs }) => {

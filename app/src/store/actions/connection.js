@@ -5,6 +5,7 @@ import { booksChanged, EMPTY_TABLES } from '../books';
 import { sessionChanged } from '../slices/session';
 import { settingsChanged } from '../slices/settings';
 import { shopChanged, shopSlice } from '../slices/shop';
+import { keepTokens } from './shopRequests';
 import { stopSync, syncShop } from './sync';
 
 // Enough for the printer check to see the same weeks last year.
@@ -17,9 +18,9 @@ const removeShopRecords = () => (dispatch, getState) => {
 
 const keepSignIn =
   ({ tokens: granted, shop: { id, name } }) =>
-  async (dispatch, getState, { tokens }) => {
+  async (dispatch, getState, services) => {
     await dispatch(stopSync());
-    await tokens.set(getState().shop.tokenRef, granted);
+    await keepTokens(getState().shop.tokenRef, granted, services);
     if (getState().shop.id !== id) dispatch(removeShopRecords());
     const { shop, session } = getState();
     const from = shop.from ?? startOfDay(firstDayOf(addMonths(monthOf(session.today), -MONTHS_OF_HISTORY)));

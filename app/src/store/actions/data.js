@@ -12,12 +12,16 @@ import { disconnectShop, dismissShopProblem } from './connection';
 import { openLockedOrders } from './purchases';
 import { stopSync, syncShop } from './sync';
 
+/** A share sheet does not tell whether it was cancelled, so `confirmSaved` asks before the backup's date is kept. */
 export const shareBackup =
-  () =>
+  (confirmSaved) =>
   async (dispatch, getState, { files, clock }) => {
     const [state, at] = [getState(), clock.now()];
-    await files.share({ name: `Layertally backup ${state.session.today}.json`, text: writeBackup(state, at) });
-    dispatch(settingsChanged({ lastBackupAt: at }));
+    const isSaved = await files.share({
+      name: `Layertally backup ${state.session.today}.json`,
+      text: writeBackup(state, at),
+    });
+    if (isSaved || (await confirmSaved())) dispatch(settingsChanged({ lastBackupAt: at }));
   };
 
 const shareCsv =
@@ -51,7 +55,9 @@ const replaceBooks =
     const isSameShop = books.shop.id === getState().shop.id;
     await dispatch(isSameShop ? stopSync() : disconnectShop());
     const state = getState();
-    const beforeRestore = canUndo ? { at: clock.now(), books: booksIn(state) } : null;
+    const beforeRestore = canUndo
+      ? { at: clock.now(), books: { ...booksIn(state), beforeRestore: state.beforeRestore } }
+      : (books.beforeRestore ?? null);
     dispatch(booksChanged({ ...books, shop: { ...books.shop, state: state.shop.state }, beforeRestore }));
     dispatch(dismissShopProblem());
     dispatch(openLockedOrders());
