@@ -14,6 +14,7 @@ export const files = {
     const href = URL.createObjectURL(new Blob([text]));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => discardFile(href), DOWNLOAD_TIME);
+    return true;
   },
 
   /** The browser's print dialog also saves a PDF, and names it after the page's title. */

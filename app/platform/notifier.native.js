@@ -8,6 +8,7 @@ const CHANNELS = { dailySummary: 'Daily summary', mondayRecap: 'Monday recap', l
 
 let onLink = null;
 let unopenedLink = null;
+let hasListened = false;
 
 function open(notification) {
   const link = notification?.data?.link;
@@ -69,8 +70,9 @@ export const notifier = {
   onOpen(listener) {
     onLink = listener;
     if (unopenedLink) listener(unopenedLink);
-    else if (Platform.OS === 'android') notifee.getInitialNotification().then((initial) => open(initial?.notification));
-    unopenedLink = null;
+    else if (Platform.OS === 'android' && !hasListened)
+      notifee.getInitialNotification().then((initial) => open(initial?.notification));
+    [unopenedLink, hasListened] = [null, true];
     return () => {
       onLink = null;
     };

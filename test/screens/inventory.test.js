@@ -88,6 +88,14 @@ test('Print next logs its suggested batch', async () => {
   see('Enough');
 });
 
+test('an alert that started the app opens its subject', async () => {
+  await openApp({
+    books,
+    prepare: ({ services }) => Object.assign(services.notifier, { onOpen: (open) => void open('inventory/item/teal') }),
+  });
+  see('Spool type', 'History');
+});
+
 test('tapping a low-stock alert opens its item', async () => {
   const { notifier } = await openApp({ books });
   act(() => notifier.tap(notifier.shown[0]));

@@ -72,7 +72,9 @@ test('changing the currency asks first, and relabels without converting', async 
 
 test('a backup is made, a broken file is refused, and after Delete all data the backup restores', async () => {
   const { files } = await openApp({ books });
-  await tap('More', 'Settings', 'Backup and export', 'Back up now');
+  await tap('More', 'Settings', 'Backup and export', 'Back up now', /^No$/);
+  see('None yet');
+  await tap('Back up now', 'Yes, it is saved');
   const [[{ text }]] = files.share.mock.calls;
   files.pick.mockResolvedValueOnce(fileOf(text.slice(0, 300))).mockResolvedValueOnce(fileOf(text));
   await tap('Restore a backup');

@@ -20,7 +20,7 @@ export function expectNamedControls() {
     (props.onClick || props.onChangeText || /Switch/.test(type));
   const unnamed = screen.UNSAFE_root.findAll(isControl).filter(({ props }) => {
     const hasRole = props.onChangeText || props.role || props.accessibilityRole;
-    return !hasRole || !(props['aria-label'] || props.accessibilityLabel);
+    return !hasRole || !(props.accessibilityLabel || (props.onChangeText && props['aria-label']));
   });
   expect(unnamed.map(({ type }) => type)).toEqual([]);
 }

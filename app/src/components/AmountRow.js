@@ -16,7 +16,7 @@ export default function AmountRow({ label, value, tone, strong, tall, badge, spo
         {badge}
         {onPress && <Icon name={hint} size={13} tone="outline" />}
       </View>
-      <Text {...type} tone={tone} figure className="max-w-full text-right">
+      <Text {...type} tone={tone} figure className="max-w-full shrink text-right">
         {value}
       </Text>
     </>

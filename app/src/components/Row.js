@@ -35,7 +35,7 @@ export default function Row({
           {children}
         </View>
         {Boolean(value) && (
-          <View className="max-w-full items-end">
+          <View className="max-w-full shrink items-end">
             <Text size="md" weight="bold" tone={valueTone} className="max-w-full text-right">
               {value}
             </Text>

@@ -30,7 +30,7 @@ export function Frame({ title, isRoot, left, right, footer, floating, children }
                 {title}
               </Text>
             </View>
-            {right}
+            <View className="shrink">{right}</View>
           </View>
         </View>
         <View className="flex-1">

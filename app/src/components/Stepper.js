@@ -22,7 +22,7 @@ export default function Stepper({ label, value, min = 0, max = Infinity, onStep 
   const count = useFormat().number(value);
   useAnnouncement(`${label}: ${count}`, { atFirst: false });
   return (
-    <View className="flex-row items-center">
+    <View className="shrink flex-row items-center">
       <StepButton label={['Minus', label]} icon="remove" disabled={value <= min} onPress={() => onStep(-1)} />
       <Text size="lg" weight="bold" aria-live="polite" className="min-w-10 px-1 text-center">
         {count}

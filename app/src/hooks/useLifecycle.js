@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { shallowEqual, useStore } from 'react-redux';
 import { refreshAlerts } from '../store/actions/alerts';
 import { appLaunched, appResumed, checkDate, saveNow } from '../store/actions/lifecycle';
@@ -26,8 +26,15 @@ export function useLifecycle() {
     let sources = alertSources(getState());
     let hasLaunched = false;
     let settling;
+    let launching;
 
-    dispatch(appLaunched()).then(() => (hasLaunched = true));
+    function wake() {
+      if (launching) dispatch(appResumed());
+      else launching = dispatch(appLaunched()).then(() => (hasLaunched = true));
+    }
+
+    // iOS mounts the app for a background launch too, and that one is the overnight check's alone.
+    if (Platform.OS !== 'ios' || AppState.currentState !== 'background') wake();
     const unsubscribe = store.subscribe(() => {
       if (shallowEqual(sources, alertSources(getState()))) return;
       sources = alertSources(getState());
@@ -37,7 +44,7 @@ export function useLifecycle() {
     });
     const ticking = setInterval(dispatch, MINUTE, checkDate());
     const presence = AppState.addEventListener('change', (status) =>
-      dispatch(status === 'active' ? appResumed() : saveNow()),
+      status === 'active' ? wake() : dispatch(saveNow()),
     );
 
     return () => {

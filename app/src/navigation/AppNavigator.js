@@ -47,12 +47,16 @@ function TabStack({ route }) {
   );
 }
 
-function Tabs() {
+/** Opens a tapped alert's subject. It stands after the navigator, which is then ready for a tap that came earlier. */
+function AlertLinks() {
   const { notifier } = useServices();
   const linkTo = useLinkTo();
   const openAlert = useEffectEvent((link) => linkTo(`/${link}`));
   useEffect(() => notifier?.onOpen((link) => openAlert(link)), [notifier]);
+  return null;
+}
 
+function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} tabBar={(props) => <TabBar {...props} />}>
       {Object.keys(ROOT_OF_TAB).map((name) => (
@@ -84,6 +88,7 @@ export default function AppNavigator() {
         {isOnboarded && <Stack.Screen name="Tabs" component={Tabs} />}
         {isOnboarded ? FULL_SCREENS : FIRST_RUN_SCREENS}
       </Stack.Navigator>
+      {isOnboarded && <AlertLinks />}
     </NavigationContainer>
   );
 }

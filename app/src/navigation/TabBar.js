@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Icon from '../components/Icon';
 import Tap from '../components/Tap';
 import Text from '../components/Text';
@@ -11,16 +11,19 @@ import { TAB_ROOTS } from './routes';
 // Five labels cannot grow and still fit. As in the system's own bar, a long press shows one large.
 const LABEL_SIZE = { fontSize: TYPE.xs[0], lineHeight: TYPE.xs[1] };
 
+// iOS has no trait for a tab.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
+
 export default function TabBar({ state, navigation }) {
   const { clock } = useServices();
-  // The other tabs are drawn ahead of time, out of sight.
+  // A browser draws the other tabs ahead of time. A phone would not let them rest, so it only loads their code.
   useEffect(
     () =>
       whenIdle(
         clock,
         Object.entries(TAB_ROOTS).flatMap(([name, { Screen }]) => [
           Screen.preload,
-          () => navigation.preload(`${name}Tab`),
+          Platform.OS === 'web' && (() => navigation.preload(`${name}Tab`)),
         ]),
       ),
     [clock, navigation],
@@ -40,7 +43,7 @@ export default function TabBar({ state, navigation }) {
           return (
             <Tap
               key={title}
-              role="tab"
+              role={TAB_ROLE}
               label={title}
               aria-selected={isCurrent}
               accessibilityShowsLargeContentViewer

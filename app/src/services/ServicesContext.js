@@ -18,6 +18,7 @@ import { createContext, use } from 'react';
  * @property {{ isAllowed(), ask(), show(alert), schedule(alerts), cancelAll(), onOpen(listener) } | null} notifier
  *   Null where there are no system notifications. Alerts then appear in the app.
  * @property {{ share({ name, text }), sharePdf({ name, html, paper }), pdfAction, pick() }} files
+ *   `share` resolves to true only where it knows that the file was saved.
  *   `pdfAction` says what `sharePdf` does here. `pick` resolves to { size, text() }, or null.
  * @property {(() => Promise<void>) | null} openSystemSettings
  */

@@ -6,6 +6,8 @@ import { useTheme } from '../Theme';
 
 // A browser's switch is too small for a thumb unless it is given a height.
 const SIZE = Platform.select({ web: { height: 26 } });
+// A phone's switch does not read `aria-label`.
+const LABEL = Platform.select({ web: 'aria-label', default: 'accessibilityLabel' });
 
 export default function SwitchRow({ label, detail, value, disabled, onChange }) {
   const { colors } = useTheme();
@@ -23,7 +25,7 @@ export default function SwitchRow({ label, detail, value, disabled, onChange }) 
         {detail && <Text tone="muted">{detail}</Text>}
       </Pressable>
       <Switch
-        aria-label={label}
+        {...{ [LABEL]: label }}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

@@ -42,7 +42,6 @@ function Dialog({ title, text, choices, cancel = 'Cancel', onAnswer }) {
   );
 }
 
-/** The app has one and each sheet its own, because iOS shows a second overlay only from inside the first. */
 export default function DialogHost({ children }) {
   const [asking, setAsking] = useState(null);
   const ask = useCallback((question) => new Promise((resolve) => setAsking({ question, resolve })), []);

@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Tap from '../Tap';
 import Text from '../Text';
@@ -8,6 +8,7 @@ const READING_TIME = 3500;
 const ACTING_TIME = 8000;
 
 const NoticeContext = createContext(null);
+const ShownContext = createContext(null);
 
 /** `notify(text, action?)` confirms something briefly. An action is { label, onPress }. */
 export const useNotify = () => use(NoticeContext);
@@ -39,21 +40,36 @@ function Notice({ text, action, onDismiss }) {
   );
 }
 
-export default function NoticeHost({ children }) {
-  const [notice, setNotice] = useState(null);
-  const notify = useCallback((text, action) => setNotice({ text, action }), []);
+/** Where notices appear: clear of the tab bar, and of the button or footer above it. */
+export function Notices() {
+  const [notice, setNotice] = use(ShownContext);
 
   useEffect(() => {
     const timer = notice && setTimeout(setNotice, notice.action ? ACTING_TIME : READING_TIME, null);
     return () => clearTimeout(timer);
-  }, [notice]);
+  }, [notice, setNotice]);
+
+  return (
+    <View role="status" aria-live="polite" className="absolute bottom-40 left-4 right-4">
+      {notice && <Notice {...notice} onDismiss={() => setNotice(null)} />}
+    </View>
+  );
+}
+
+export default function NoticeHost({ children }) {
+  const shown = useState(null);
+  const [, setNotice] = shown;
+  const notify = useCallback(
+    (text, action) => {
+      Keyboard.dismiss();
+      setNotice({ text, action });
+    },
+    [setNotice],
+  );
 
   return (
     <NoticeContext value={notify}>
-      {children}
-      <View role="status" aria-live="polite" className="absolute bottom-40 left-4 right-4">
-        {notice && <Notice {...notice} onDismiss={() => setNotice(null)} />}
-      </View>
+      <ShownContext value={shown}>{children}</ShownContext>
     </NoticeContext>
   );
 }

@@ -1,10 +1,13 @@
 import { Modal } from 'react-native';
 import { ThemeScope } from '../Theme';
 
-/** Covers the app. The system keeps focus and screen readers inside it, and closes it on Back or Escape. */
+/** A browser puts overlays at the end of the page by itself. */
+export const UnderOverlays = ({ children }) => children;
+
+/** Covers the app, keeps focus and screen readers inside, and closes on Escape. */
 export default function Overlay({ label, onClose, children }) {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
       <ThemeScope>{children}</ThemeScope>
     </Modal>
   );

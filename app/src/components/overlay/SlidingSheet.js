@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useRef } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +7,7 @@ import { TextInputContext } from '../form/Input';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import { useTheme } from '../Theme';
-import DialogHost, { DISCARD_QUESTION, useAsk } from './DialogHost';
+import { DISCARD_QUESTION, useAsk } from './DialogHost';
 import Overlay from './Overlay';
 
 const MOTION = { duration: 200 };
@@ -23,7 +22,8 @@ function Background({ style }) {
 
 const Handle = () => <View className="mb-1 mt-2.5 h-1 w-10 self-center rounded-full bg-outline/60" />;
 
-function Panel({ title, hasChanges, isTall, onClose, closeRef, children }) {
+/** Shown for as long as it is mounted. With `hasChanges` it asks before closing; `isTall` keeps its height fixed. */
+export default function SlidingSheet({ title, hasChanges, isTall, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { isStill } = useTheme();
@@ -32,53 +32,46 @@ function Panel({ title, hasChanges, isTall, onClose, closeRef, children }) {
   async function close() {
     if (!hasChanges || (await ask(DISCARD_QUESTION))) onClose();
   }
-  useImperativeHandle(closeRef, () => close);
 
   return (
-    <View className="flex-1 bg-scrim/50">
-      <GestureHandlerRootView style={COLUMN}>
-        <View className="flex-1" onStartShouldSetResponder={() => true} onResponderRelease={close} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          animateOnMount={!isStill}
-          animationConfigs={MOTION}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          enableContentPanningGesture={Platform.OS !== 'web'}
-          enablePanDownToClose={!hasChanges}
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + 32}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + 20, minHeight: isTall ? height : 0 }}>
-              <View className="-mb-1 -mr-3 flex-row items-center">
-                <Text heading={2} size="lg" weight="bold" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" tone="muted" onPress={close} />
+    <Overlay label={title} onClose={close}>
+      <View className="flex-1 bg-scrim/50">
+        <GestureHandlerRootView style={COLUMN}>
+          <View className="flex-1" onStartShouldSetResponder={() => true} onResponderRelease={close} />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animateOnMount={!isStill}
+            animationConfigs={MOTION}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            // Dragging by the handle only, so that a mouse can select text and a row inside can scroll sideways.
+            enableContentPanningGesture={false}
+            enablePanDownToClose={!hasChanges}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + 32}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                className="gap-3 px-5"
+                style={{ paddingBottom: insets.bottom + 20, minHeight: isTall ? height : 0 }}
+              >
+                <View className="-mb-1 -mr-3 flex-row items-center">
+                  <Text heading={2} size="lg" weight="bold" className="flex-1">
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label="Close" tone="muted" onPress={close} />
+                </View>
+                <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
               </View>
-              <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
-    </View>
-  );
-}
-
-/** Shown for as long as it is mounted. With `hasChanges` it asks before closing; `isTall` keeps its height fixed. */
-export default function SlidingSheet(props) {
-  const closeRef = useRef(null);
-  return (
-    <Overlay label={props.title} onClose={() => closeRef.current()}>
-      <DialogHost>
-        <Panel {...props} closeRef={closeRef} />
-      </DialogHost>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </View>
     </Overlay>
   );
 }

@@ -13,6 +13,13 @@ import { useTask } from '../../hooks/useTask';
 import { keepRestore, shareBackup, shareProfitAndLossCsv, shareSalesCsv, undoRestore } from '../../store/actions/data';
 import RestoreButton from './RestoreButton';
 
+const SAVED_QUESTION = {
+  title: 'Did you save the backup?',
+  text: 'It protects your books only once it is somewhere other than this phone.',
+  choices: [{ title: 'Yes, it is saved' }],
+  cancel: 'No',
+};
+
 const UNDO_QUESTION = {
   title: 'Undo the restore?',
   text: 'The books from before it come back, and whatever you changed since is dropped.',
@@ -61,7 +68,7 @@ export default function BackupScreen() {
           text="Check that the device has free space, and try again."
         />
       )}
-      <Button icon="share-outline" {...task('Back up now', shareBackup)} />
+      <Button icon="share-outline" {...task('Back up now', () => shareBackup(() => ask(SAVED_QUESTION)))} />
       <RestoreButton variant="tinted" icon="download-outline" />
       <Card title="For a spreadsheet">
         <Text tone="muted">{`CSV files in your number format.${isComplete ? '' : ' They leave out locked orders, and the profit and loss is this month’s bottom line.'}`}</Text>

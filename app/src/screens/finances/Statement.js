@@ -51,7 +51,7 @@ export default function Statement({ report: { lines, net, totals, netWithShippin
           </Text>
           <AmountRow tall label="Net profit with it" value={format.profit(netWithShipping, totals.isCeiling)} />
           <Divider />
-          <AmountRow label="Payouts and top-ups" onPress={() => onOpen('outsideProfit')} />
+          <AmountRow label="Payouts and other transfers" onPress={() => onOpen('outsideProfit')} />
         </View>
       </Card>
     </>

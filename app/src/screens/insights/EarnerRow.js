@@ -40,7 +40,13 @@ function BreakEven({ product, row: { averagePaid, paidInShop, breakEven } }) {
       {product.listPrice >= listPrice ? (
         <Badge label={`Listed at ${format.money(product.listPrice)}`} icon="checkmark-circle" tone="gain" />
       ) : (
-        <Button variant="small" title={`List at ${format.money(listPrice)}`} about={product.name} onPress={adopt} />
+        <Button
+          variant="small"
+          title={`List at ${format.money(listPrice)}`}
+          about={product.name}
+          onPress={adopt}
+          className="shrink"
+        />
       )}
     </Wrap>
   );

@@ -31,10 +31,15 @@ function LiveCamera({ onCode }) {
   const giveUp = () => setCamera({ isUnavailable: true });
 
   useEffect(() => {
-    loadBarcodeCamera().then(setCamera, () => setCamera({ isUnavailable: true }));
-  }, [loadBarcodeCamera]);
+    if (!isUnavailable) loadBarcodeCamera().then(setCamera, () => setCamera({ isUnavailable: true }));
+  }, [loadBarcodeCamera, isUnavailable]);
 
-  if (isUnavailable) return <CameraDenied text="You can type the code that is printed under the bars." />;
+  if (isUnavailable)
+    return (
+      <CameraDenied text="You can type the code that is printed under the bars.">
+        <Button variant="tinted" title="Try the camera again" onPress={() => setCamera({})} />
+      </CameraDenied>
+    );
   return (
     <View className="min-h-72 items-center justify-center gap-4 overflow-hidden rounded-lg bg-lens p-4">
       {Camera && <Camera onCode={onCode} onUnavailable={giveUp} />}

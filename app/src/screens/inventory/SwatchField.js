@@ -12,7 +12,12 @@ export default function SwatchField() {
   return (
     <View className="flex-row items-center gap-2">
       <SpoolRing swatch={chosen} size={44} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mr-5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mr-5"
+      >
         <View role="radiogroup" aria-label="Ring" className="flex-row">
           {Object.entries(SWATCHES).map(([name, backgroundColor]) => (
             <Tap

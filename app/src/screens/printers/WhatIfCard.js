@@ -11,6 +11,7 @@ import NumberField from '../../components/form/NumberField';
 import FormSheet from '../../components/overlay/FormSheet';
 import { StepperRow } from '../../components/Stepper';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { settingsChanged } from '../../store/slices/settings';
 import { MOST_ADDED } from './usePrinterCheck';
@@ -50,6 +51,7 @@ function NewPrinterSheet({ printer, onClose }) {
 
 export default function WhatIfCard({ check: { plan, loadFromNow }, words, onStep }) {
   const format = useFormat();
+  useAnnouncement(`Load ${words.load(plan.load)}`, { atFirst: false });
   const each = [
     `${format.hours(plan.hoursPerDay, 2)} a day`,
     plan.price !== null && `${format.shortMoney(plan.price)} each`,

@@ -6,7 +6,7 @@ import Button from '../../components/Button';
 import Text from '../../components/Text';
 import Wrap from '../../components/Wrap';
 import { costParts } from '../../domain/receiptDetail';
-import { freezeLine, isShopLine, listingKey, shortLineName, unsettledVariations } from '../../domain/saleLines';
+import { correctLine, isShopLine, listingKey, shortLineName, unsettledVariations } from '../../domain/saleLines';
 import { findItem } from '../../domain/stock';
 import { useFormat } from '../../hooks/useFormat';
 import { correctPastSales } from '../../store/actions/sales';
@@ -34,7 +34,7 @@ export default function GoodsLine({ line, cost }) {
 
   return (
     <>
-      {line.unit?.cost ? (
+      {line.unit?.cost && !line.digital ? (
         <AmountRow label={label} value={format.money(-cost)} isOpen={isOpen} onPress={() => setIsOpen(!isOpen)} />
       ) : (
         <AmountRow
@@ -53,7 +53,7 @@ export default function GoodsLine({ line, cost }) {
           <Wrap className="-mb-2 justify-between">
             {!isDeleted && <Button variant="text" title="Edit product" onPress={editProduct} />}
             {isShopLine(line) && <Button variant="text" title="Wrong product?" onPress={() => setIsLinking(true)} />}
-            {freezeLine(line, catalog) !== line && (
+            {correctLine(line, catalog) !== line && (
               <Button
                 variant="text"
                 title="Use today’s cost"

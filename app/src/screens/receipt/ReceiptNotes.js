@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { setGoodsReturned } from '../../store/actions/sales';
 
 function notesOn(sale, receipt, format) {
-  const { rateUnknown, rate, isCeiling, paymentGap } = receipt;
+  const { rateUnknown, rate, isCeiling, returnUnknown, overpaid } = receipt;
   if (rateUnknown) {
     const text =
       rate === null
@@ -15,17 +15,21 @@ function notesOn(sale, receipt, format) {
     return [{ title: 'This order is left out of your totals', text }];
   }
   return [
-    isCeiling && { title: 'You kept less than this', text: `It still lacks ${listOf(missingFrom(receipt))}.` },
+    isCeiling &&
+      !returnUnknown && {
+        title: 'This is not the final figure',
+        text: `It still lacks ${listOf(missingFrom(receipt))}.`,
+      },
     sale.currency && {
       tone: 'info',
       icon: 'swap-horizontal',
       title: `Sold in ${sale.currency}`,
       text: `The buyer paid ${format.money(sale.grandTotal, sale.currency)}, converted at this order’s own rate of ${format.number(rate, 4)}.`,
     },
-    paymentGap !== 0 && {
+    overpaid > 0 && {
       tone: 'info',
       title: 'The payment differs from the order',
-      text: `Without tax, your ledger shows ${format.money(Math.abs(paymentGap))} ${paymentGap > 0 ? 'more' : 'less'} than the order comes to. These figures follow the order.`,
+      text: `Without tax, your ledger shows ${format.money(overpaid)} more than the order comes to. These figures follow the order.`,
     },
   ].filter(Boolean);
 }

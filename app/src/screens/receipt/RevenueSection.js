@@ -8,7 +8,7 @@ import { selectCatalog } from '../../store/selectors/basics';
 const describe = (line, catalog) =>
   `${line.qty} × ${[lineName(line, catalog), ...(line.variations ?? []).map(({ value }) => value)].join(', ')}`;
 
-export default function RevenueSection({ sale, receipt: { revenue, items, discount, giftWrap } }) {
+export default function RevenueSection({ sale, receipt: { revenue, items, discount, giftWrap, withheld } }) {
   const catalog = useSelector(selectCatalog);
   const format = useFormat();
   return (
@@ -18,6 +18,9 @@ export default function RevenueSection({ sale, receipt: { revenue, items, discou
         <AmountRow key={line.id} label={describe(line, catalog)} value={format.money(items[at])} />
       ))}
       {discount !== 0 && <AmountRow label="Coupon" value={format.money(-discount)} />}
+      {withheld > 0 && (
+        <AmountRow label="Kept back by Etsy, such as tax in the price" value={format.money(-withheld)} />
+      )}
       {giftWrap !== 0 && <AmountRow label="Gift wrap" value={format.money(giftWrap)} />}
     </>
   );

@@ -118,6 +118,7 @@ export default function SalesScreen({ navigation, route: { params = {} } }) {
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
             className="-mx-4"
             contentContainerClassName="px-4"
           >

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ErrorBoundary from '../../components/ErrorBoundary';
 import DialogHost from '../../components/overlay/DialogHost';
-import NoticeHost from '../../components/overlay/NoticeHost';
+import NoticeHost, { Notices } from '../../components/overlay/NoticeHost';
+import { UnderOverlays } from '../../components/overlay/Overlay';
 import Theme, { useTheme } from '../../components/Theme';
 
 function Column({ children }) {
@@ -12,7 +13,10 @@ function Column({ children }) {
     <View className="flex-1 bg-mutedTint" style={{ paddingLeft: left, paddingRight: right }}>
       <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />
       <View className="w-full max-w-column flex-1 self-center bg-card" style={{ paddingBottom: bottom }}>
-        {children}
+        <View className="flex-1">
+          {children}
+          <Notices />
+        </View>
       </View>
     </View>
   );
@@ -22,13 +26,15 @@ function Column({ children }) {
 export default function Shell({ appearance, children }) {
   return (
     <Theme appearance={appearance}>
-      <Column>
-        <DialogHost>
-          <NoticeHost>
-            <ErrorBoundary isRoot>{children}</ErrorBoundary>
-          </NoticeHost>
-        </DialogHost>
-      </Column>
+      <DialogHost>
+        <NoticeHost>
+          <UnderOverlays>
+            <Column>
+              <ErrorBoundary isRoot>{children}</ErrorBoundary>
+            </Column>
+          </UnderOverlays>
+        </NoticeHost>
+      </DialogHost>
     </Theme>
   );
 }
