@@ -23,7 +23,6 @@ export const files = {
     const frame = Object.assign(document.createElement('iframe'), {
       title: name,
       srcdoc: html,
-      sandbox: 'allow-same-origin allow-modals',
     });
     frame.style.cssText = 'position: fixed; visibility: hidden';
     printFrame = frame;

@@ -119,7 +119,7 @@ export async function takeTour({ app, page, plan, only = /./ }, visit) {
     await page.goto(app.url + (typeof where === 'function' ? where(books) : where));
     await steps?.(seller);
     await seller.see(readyText);
-    await page.getByText('Syncing').waitFor({ state: 'hidden' });
+    await page.getByRole('button', { name: 'Syncing' }).waitFor({ state: 'hidden' });
     await settled(page);
     await visit(name);
   }

@@ -87,6 +87,44 @@ test('a backup restores the same books after Delete all data', async () => {
   expect(await readFinances()).toBe(before);
 });
 
+test('a screen that was out of sight shows what changed meanwhile, and a double tap stays on its screen', async () => {
+  const { page, tap, type, see, openTab, control } = await open('/');
+  await tap('Skip for now');
+  await see('First steps');
+  await page.waitForTimeout(1500);
+  await openTab('Sales');
+  await tap('Log a sale', 'New product');
+  await type({ Name: 'Owl', 'List price': '12' });
+  await page.keyboard.press('Enter');
+  await control('Save').dblclick();
+  await see('Kept at most $12.00');
+  await openTab('Products');
+  await tap('Owl');
+  await type({ Packaging: '2' });
+  await tap('Save product');
+  await see('Costs $2.00');
+  await openTab('Home');
+  await see('Kept 83% of $12.00');
+});
+
+test('on a small phone all of a long sheet can be reached, and the browser’s Back leaves the app usable', async () => {
+  const { page, tap, see, openTab, control } = await open('/home?sample=pro', {
+    viewport: { width: 320, height: 568 },
+  });
+  await openTab('Inventory');
+  await tap('Failed print', 'Choose a product');
+  await settled(page);
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 5000);
+  await page.waitForFunction(
+    (button) => button.getBoundingClientRect().bottom <= innerHeight,
+    await control('Show more').elementHandle(),
+  );
+  await page.goBack();
+  await tap('Price a print');
+  await see('Suggested price');
+});
+
 test('a second tab waits, and opens with the first one’s changes', async () => {
   const first = await open('/');
   await first.tap('Skip for now');

@@ -1,5 +1,5 @@
 import { catalogOf, manualSales, TODAY } from '../fakes/records';
-import { dontSee, field, openApp, see, tap, type } from '../support/phone';
+import { controls, dontSee, field, openApp, see, tap, type } from '../support/phone';
 
 const PLATE = ['Total time: 9h30m', 'Total filament: 186 g'];
 
@@ -81,6 +81,24 @@ test('from the product form, each scanned color becomes a recipe row', async () 
   );
   await tap('Add a product', 'Scan slicer', 'Take a photo', 'Use these values');
   expect([1, 2].map((row) => field(`Weight, Filament ${row}`).props.value)).toEqual(['134.3', '51.7']);
+});
+
+test('a bundle is made of other products, and is never offered itself', async () => {
+  await openApp({ plan: 'pro', books: { catalog: catalogOf() } });
+  await tap('Products', 'Product, add', 'Bundle', 'Choose a product', 'Desk Fox');
+  await type({ Name: 'Fox Pair', Quantity: '2', Packaging: '1' });
+  await tap('Save product');
+  see('Costs $14.00');
+  await tap('Fox Pair', 'Desk Fox');
+  expect(controls(/Fox/).map(({ props }) => props.accessibilityLabel)).toEqual(['Desk Fox, Chosen']);
+});
+
+test('a product that was briefly a bundle saves without one’s rows', async () => {
+  await openApp({ plan: 'pro' });
+  await tap('Add a product', 'Bundle', 'Stocked');
+  await type({ Name: 'Owl', 'On hand now': '4' });
+  await tap('Save product', 'Products');
+  see('4 in stock');
 });
 
 test('a product form asks before dropping changes, and corrects past sales only when asked', async () => {

@@ -96,6 +96,14 @@ test('a manual sale is edited, and deleted with Undo', async () => {
   see('+$27.00');
 });
 
+test('a quick sale can have more items, and shipping', async () => {
+  await openApp({ books });
+  await tap('Sale, add', 'Desk Fox', 'Another item', 'Desk Fox', 'Date and shipping');
+  await type({ 'Shipping cost': '4' });
+  await tap('Save · $40.00');
+  see('Desk Fox × 2', '+$23.00');
+});
+
 test('a refused refresh shows the reconnect banner, which reconnects', async () => {
   const { syncClient } = await openApp({ books, delivery: withBaseFees([order()]) });
   syncClient.failure = 401;

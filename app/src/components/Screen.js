@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -8,6 +8,12 @@ const FILL = { flex: 1 };
 const SCROLLING = { keyboardShouldPersistTaps: 'handled' };
 const GUTTER = { padding: 16, paddingBottom: 32 };
 const CLEAR_OF_BUTTON = { ...GUTTER, paddingBottom: 100 };
+
+// The header never scrolls away, so larger text may enlarge its title only so far.
+const TITLE_GROWTH = Platform.select({
+  web: { style: { fontSize: 'min(1.25rem, 8vw)', lineHeight: '1.3' } },
+  default: { maxFontSizeMultiplier: 1.4 },
+});
 
 function BackButton() {
   const navigation = useNavigation();
@@ -26,7 +32,7 @@ export function Frame({ title, isRoot, left, right, footer, floating, children }
           >
             <View className={`max-w-full shrink grow flex-row items-center ${isRoot ? 'gap-3' : ''}`}>
               {isRoot ? left : <BackButton />}
-              <Text heading={1} size="lg" weight="bold" className="shrink py-2">
+              <Text heading={1} size="lg" weight="bold" className="shrink py-3" {...TITLE_GROWTH}>
                 {title}
               </Text>
             </View>

@@ -49,13 +49,16 @@ export const HEAVIEST_LIKELY_GRAMS = 10_000;
 
 export const GRAMS_PER_UNIT = { g: 1, kg: 1000, oz: 28.349523125, lb: 453.59237 };
 
+/** To the milligram, which also clears floating-point noise. */
+export const roundGrams = (grams) => Math.round(grams * 1000) / 1000 + 0;
+
 const WEIGHT_NAMES = { kg: /kg|kilo/i, oz: /oz|ounce/i, lb: /lb|pound/i };
 
 /** A weight in grams. A typed `kg`, `oz` or `lb` is converted, since ignoring it would be wrong many times over. */
 export function readGrams(text, decimalMark) {
   const value = readNumber(text, decimalMark);
   const unit = Object.keys(WEIGHT_NAMES).find((name) => WEIGHT_NAMES[name].test(text)) ?? 'g';
-  return value === null ? null : Math.round(value * GRAMS_PER_UNIT[unit] * 1000) / 1000;
+  return value === null ? null : roundGrams(value * GRAMS_PER_UNIT[unit]);
 }
 
 const TIME_UNITS = [

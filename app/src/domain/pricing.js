@@ -2,6 +2,7 @@ import { addDays } from './dates';
 import { OFFSITE_ADS_RATE } from './feeDefaults';
 import { ratio, roundMoney, roundMoneyUp, sum } from './money';
 import { recordsBetween } from './monthly';
+import { roundGrams } from './numbers';
 import { receiptOf } from './receipt';
 import { isCounted } from './totals';
 
@@ -63,13 +64,14 @@ export function suggestPrice({ margin, ...sale }) {
   return outcomeAt(roundMoneyUp(toCover / shareLeft), sale);
 }
 
-const perItem = (grams, items) => Math.round((grams / items) * 1000) / 1000;
+/** Weights in the same proportions that come to `grams`. */
+export const scaledTo = (grams, weights) => weights.map((weight) => roundGrams((weight * grams) / sum(weights)));
 
 /** One item's share of a plate. The colors are scaled to the weight that the seller confirmed. */
 export function dividePlate({ minutes, grams, colors = [] }, items) {
   return {
     minutes: minutes === null ? null : Math.max(1, Math.round(minutes / items)),
-    grams: grams === null ? null : perItem(grams, items),
-    colors: grams === null ? [] : colors.map((color) => perItem((color * grams) / sum(colors), items)),
+    grams: grams === null ? null : roundGrams(grams / items),
+    colors: grams === null ? [] : scaledTo(grams / items, colors),
   };
 }

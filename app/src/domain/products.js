@@ -1,7 +1,7 @@
 // A product as its form and its row in the list see it.
 import { costOfUnits, EMPTY_PRODUCT, unitOf } from './costing';
 import { usable } from './fields';
-import { IN_PERSON, outcomeAt } from './pricing';
+import { IN_PERSON, outcomeAt, scaledTo } from './pricing';
 
 const complete = (rows, idField, amountField) => rows.filter((row) => row[idField] && row[amountField] > 0);
 
@@ -37,11 +37,15 @@ export function productFigures(product, catalog, fees = IN_PERSON) {
   };
 }
 
-/** A recipe with a scan's weights, one row a color, keeping the spools already chosen. */
+/** Whether a form has a weight that no spool prices yet, so that its cost so far would be too low. */
+export const lacksSpool = ({ type, recipe }) =>
+  type !== 'bundle' && recipe.some(({ spoolTypeId, grams }) => grams > 0 && !spoolTypeId);
+
+/** A recipe with a scan's weights, keeping the spools already chosen. A lone total is shared as the recipe had it. */
 export function recipeFromScan(recipe, { grams, colors }) {
   if (grams === null) return recipe;
-  return (colors.length > 1 ? colors : [grams]).map((weight, at) => ({
-    spoolTypeId: recipe[at]?.spoolTypeId ?? null,
-    grams: weight,
-  }));
+  const weighed = recipe.filter((row) => row.grams > 0);
+  const rows = colors.length > 1 || weighed.length === 0 ? recipe : weighed;
+  const shares = [colors, weighed.map((row) => row.grams)].find((weights) => weights.length > 1) ?? [grams];
+  return scaledTo(grams, shares).map((weight, at) => ({ spoolTypeId: rows[at]?.spoolTypeId ?? null, grams: weight }));
 }

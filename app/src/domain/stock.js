@@ -4,11 +4,10 @@ import { groupBy, indexById, matcherFor, remember } from './collections';
 import { filamentCost, materialsOf, partCost, spoolName } from './costing';
 import { roundMoney, sum } from './money';
 import { differingRecords, monthsIn } from './monthly';
+import { roundGrams } from './numbers';
 import { goodsCameBack, statusOf } from './receipt';
 
 export const DEFAULT_LOW_STOCK_WEEKS = 2;
-
-const tidy = (amount) => Math.round(amount * 1000) / 1000 + 0;
 
 /** What a sale takes from stock, as [{ itemId, amount }], one row an item. */
 export function claimsOf(sale) {
@@ -97,13 +96,13 @@ export function levelOf(item, runs) {
     if (first > baseline.at) return total;
     return last > baseline.at ? sum(run, (event) => (event.effectiveAt > baseline.at ? event.amount : 0)) : 0;
   };
-  return tidy(baseline.amount + sum(runs, sinceBaseline));
+  return roundGrams(baseline.amount + sum(runs, sinceBaseline));
 }
 
 /** What unshipped orders have `reserved`, and what a count of the shelf should therefore find. */
 export function shelfOf(item, runs) {
-  const reserved = tidy(-sum(runs.flat(), (event) => (event.effectiveAt === Infinity ? event.amount : 0)));
-  return { reserved, onShelf: Math.max(0, tidy(levelOf(item, runs) + reserved)) };
+  const reserved = roundGrams(-sum(runs.flat(), (event) => (event.effectiveAt === Infinity ? event.amount : 0)));
+  return { reserved, onShelf: Math.max(0, roundGrams(levelOf(item, runs) + reserved)) };
 }
 
 /** An item's events, the latest to touch the shelf first. Those that `count` add up to its level. */
@@ -119,7 +118,7 @@ export function historyOf(item, runs) {
 /** Grams as spools. The count includes the open one. */
 export function spoolsIn(grams, netGrams) {
   const sealed = Math.max(0, Math.floor(grams / netGrams));
-  const openGrams = tidy(Math.max(0, grams - sealed * netGrams));
+  const openGrams = roundGrams(Math.max(0, grams - sealed * netGrams));
   return {
     count: sealed + Number(openGrams > 0),
     sealed,
@@ -155,7 +154,8 @@ export function stepOf(item, level, direction) {
 export const resizeOf = (level, before, after) =>
   Math.max(spoolsIn(level, before).count * (after - before), -Math.max(level, 0));
 
-const using = (materials, share) => materials.map(({ itemId, amount }) => ({ itemId, amount: tidy(-amount * share) }));
+const using = (materials, share) =>
+  materials.map(({ itemId, amount }) => ({ itemId, amount: roundGrams(-amount * share) }));
 
 export const batchMovement = (product, qty) => ({
   kind: 'printed',

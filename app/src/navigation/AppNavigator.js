@@ -21,7 +21,7 @@ const LINKING = {
 const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.title} · Layertally` : 'Layertally') };
 
 function useStackOptions() {
-  return { headerShown: false, freezeOnBlur: true, animation: useTheme().isStill ? 'none' : 'default' };
+  return { headerShown: false, animation: useTheme().isStill ? 'none' : 'default' };
 }
 
 const screensOf = (routes, isRoot) =>
@@ -58,7 +58,7 @@ function AlertLinks() {
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {Object.keys(ROOT_OF_TAB).map((name) => (
         <Tab.Screen key={name} name={name} component={TabStack} />
       ))}

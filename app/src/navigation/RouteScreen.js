@@ -1,27 +1,42 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity } from 'react';
-import { Platform } from 'react-native';
+import { memo } from 'react';
+import { Platform, View } from 'react-native';
 import ErrorBoundary from '../components/ErrorBoundary';
 import Locked from '../components/Locked';
+import { InSightContext } from '../components/overlay/Sheet';
 import Screen from '../components/Screen';
 import { useAllows } from '../hooks/usePlan';
+import RestingStore from './RestingStore';
 
-/** What stands between a route and its screen: the plan's lock, and a net for errors. */
-export default function RouteScreen({ entry, isRoot, ...props }) {
-  const isAllowed = useAllows(entry.feature);
-  // A screen out of sight must not rework its figures on every change. On phones `freezeOnBlur` sees to that.
-  const isResting = !useIsFocused() && Platform.OS === 'web';
+function InSight({ children }) {
+  const isFocused = useIsFocused();
+  // A browser only stacks tabs, and would leave the lower ones open to the keyboard.
+  const isHidden = !isFocused && Platform.OS === 'web';
   return (
-    <Activity mode={isResting ? 'hidden' : 'visible'}>
-      <ErrorBoundary isRoot={isRoot}>
-        {isAllowed ? (
-          <entry.Screen {...props} />
-        ) : (
-          <Screen title={entry.title}>
-            <Locked feature={entry.feature} />
-          </Screen>
-        )}
-      </ErrorBoundary>
-    </Activity>
+    <View className={isHidden ? 'hidden' : 'flex-1'}>
+      <InSightContext value={isFocused}>{children}</InSightContext>
+    </View>
   );
 }
+
+function IfAllowed({ entry, ...props }) {
+  if (useAllows(entry.feature)) return <entry.Screen {...props} />;
+  return (
+    <Screen title={entry.title}>
+      <Locked feature={entry.feature} />
+    </Screen>
+  );
+}
+
+/** What stands between a route and its screen: a rest while out of sight, a net for errors, and the plan's lock. */
+export default memo(function RouteScreen({ isRoot, ...props }) {
+  return (
+    <InSight>
+      <RestingStore navigation={props.navigation}>
+        <ErrorBoundary isRoot={isRoot}>
+          <IfAllowed {...props} />
+        </ErrorBoundary>
+      </RestingStore>
+    </InSight>
+  );
+});

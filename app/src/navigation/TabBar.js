@@ -16,14 +16,14 @@ const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export default function TabBar({ state, navigation }) {
   const { clock } = useServices();
-  // A browser draws the other tabs ahead of time. A phone would not let them rest, so it only loads their code.
+  // The other tabs are drawn ahead of time, out of sight.
   useEffect(
     () =>
       whenIdle(
         clock,
         Object.entries(TAB_ROOTS).flatMap(([name, { Screen }]) => [
           Screen.preload,
-          Platform.OS === 'web' && (() => navigation.preload(`${name}Tab`)),
+          () => navigation.preload(`${name}Tab`),
         ]),
       ),
     [clock, navigation],

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import HomeScreen from '../screens/home/HomeScreen';
 import OnboardingScreen from '../screens/start/OnboardingScreen';
 import { onFirstUse } from '../utils/onFirstUse';
@@ -7,7 +6,7 @@ import { onFirstUse } from '../utils/onFirstUse';
 const route = (path, title, load, feature) => ({ path, title, Screen: onFirstUse(load), feature });
 
 export const TAB_ROOTS = {
-  Home: { path: 'home', title: 'Home', icon: 'home', Screen: memo(HomeScreen) },
+  Home: { path: 'home', title: 'Home', icon: 'home', Screen: HomeScreen },
   Sales: { icon: 'receipt', ...route('sales', 'Sales', () => import('../screens/sales/SalesScreen')) },
   Products: { icon: 'cube', ...route('products', 'Products', () => import('../screens/products/ProductsScreen')) },
   Inventory: {

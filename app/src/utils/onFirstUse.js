@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /**
  * A component whose code loads when it is first shown, or on `preload()`.
@@ -21,5 +21,5 @@ export function onFirstUse(load) {
     return module && <module.default {...props} />;
   }
 
-  return Object.assign(memo(Loaded), { preload });
+  return Object.assign(Loaded, { preload });
 }

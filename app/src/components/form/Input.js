@@ -7,6 +7,9 @@ import { fieldBox } from './Field';
 /** A sheet hands down its own kind of text input. */
 export const TextInputContext = createContext(null);
 
+/** What Enter does in a browser. A phone's return key only puts the keyboard away. */
+export const SubmitContext = createContext(undefined);
+
 export const INPUT_TEXT = {
   flex: 1,
   minWidth: 0,
@@ -30,6 +33,7 @@ export default function Input({ label, before, after, hasError, onBlur, ...props
         placeholderTextColor: colors.muted,
         keyboardAppearance: isDark ? 'dark' : 'light',
         autoComplete: 'off',
+        onSubmitEditing: Platform.select({ web: use(SubmitContext) }),
         onFocus: () => setIsFocused(true),
         onBlur() {
           setIsFocused(false);

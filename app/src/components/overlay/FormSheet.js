@@ -1,5 +1,6 @@
 import { FormProvider } from 'react-hook-form';
 import Button from '../Button';
+import { SubmitContext } from '../form/Input';
 import Sheet from './Sheet';
 
 /** A short form in a sheet. `extra` goes under its button. */
@@ -11,7 +12,9 @@ export default function FormSheet({ form, title, submitTitle = 'Save', onSubmit,
   });
   return (
     <Sheet title={title} hasChanges={isDirty} onClose={onClose}>
-      <FormProvider {...form}>{children}</FormProvider>
+      <FormProvider {...form}>
+        <SubmitContext value={submit}>{children}</SubmitContext>
+      </FormProvider>
       <Button title={submitTitle} disabled={isSubmitting} onPress={submit} className="mt-1" />
       {extra}
     </Sheet>

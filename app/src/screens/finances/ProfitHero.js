@@ -1,3 +1,4 @@
+import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Hero from '../../components/Hero';
 import { firstDayOf, lastDayOf } from '../../domain/dates';
@@ -5,6 +6,8 @@ import { gapsIn, openOrdersText } from '../../domain/totals';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenPaywall } from '../../hooks/usePlan';
 import { useOpenTab } from '../../navigation/useOpenTab';
+import { selectWaitingListings } from '../../store/selectors/catalog';
+import LinkPrompt from '../listings/LinkPrompt';
 
 function detailOf({ totals, net, margin }, format) {
   if (totals.count === 0) return net === 0 ? 'No sales yet' : 'No sales yet, only costs';
@@ -20,6 +23,10 @@ export default function ProfitHero({ report, aside }) {
   const openTab = useOpenTab();
   const openPaywall = useOpenPaywall();
   const { month, totals, net } = report;
+  const hasLinksToMake = useSelector(selectWaitingListings) > 0;
+  const allGaps = gapsIn(totals, format);
+  const costGap = hasLinksToMake ? allGaps.find(({ filter }) => filter === 'needsCost') : undefined;
+  const gaps = allGaps.filter((gap) => gap !== costGap);
 
   return (
     <>
@@ -33,11 +40,12 @@ export default function ProfitHero({ report, aside }) {
         <Banner
           tone="brand"
           title={format.count(totals.locked, 'order is locked', 'orders are locked')}
-          text="This is what the open sales kept, before shop-wide costs."
+          text="The figure above counts only open sales, and no shop-wide costs."
           onPress={() => openPaywall('allOrders')}
         />
       )}
-      {gapsIn(totals, format).map(({ filter, text }) => (
+      <LinkPrompt text={costGap?.text} />
+      {gaps.map(({ filter, text }) => (
         <Banner
           key={text}
           title={text}

@@ -11,7 +11,6 @@ import { useOpenTab } from '../../navigation/useOpenTab';
 import { selectThisMonthReport } from '../../store/selectors/finances';
 import { selectHasSales, selectLastSevenDays } from '../../store/selectors/sales';
 import ProfitHero from '../finances/ProfitHero';
-import LinkPrompt from '../listings/LinkPrompt';
 import NewSaleButton from '../sales/NewSaleButton';
 import SaleRow from '../sales/SaleRow';
 import ShopStatus from '../shop/ShopStatus';
@@ -58,7 +57,6 @@ export default function HomeScreen() {
     >
       <ShopStatus />
       <ProfitHero report={report} aside={sales.length > 0 && <WeekBars days={days} />} />
-      <LinkPrompt />
       <Shortcuts />
       <RunningLow />
       {hasSales ? (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 
-const TALLEST = 52;
+const TALLEST = 40;
 const SHORTEST = 4;
 
 /** What the last seven days' sales kept. A day with a loss is hollow. */
@@ -12,12 +12,7 @@ export default function WeekBars({ days }) {
     .map(({ day, net, isCeiling }) => `${format.relativeDay(day)} ${format.profit(net, isCeiling)}`)
     .join(', ');
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Kept each day: ${spoken}`}
-      className="-mt-3 mb-2.5 flex-row items-end gap-1"
-    >
+    <View accessible role="img" aria-label={`Kept each day: ${spoken}`} className="mb-2.5 flex-row items-end gap-1">
       {days.map(({ day, net }, at) => (
         <View
           key={day}

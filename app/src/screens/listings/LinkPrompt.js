@@ -4,7 +4,7 @@ import Banner from '../../components/Banner';
 import { useFormat } from '../../hooks/useFormat';
 import { selectWaitingListings } from '../../store/selectors/catalog';
 
-export default function LinkPrompt() {
+export default function LinkPrompt({ text }) {
   const navigation = useNavigation();
   const format = useFormat();
   const waiting = useSelector(selectWaitingListings);
@@ -13,6 +13,7 @@ export default function LinkPrompt() {
     <Banner
       tone="info"
       icon="link"
+      text={text}
       title={`Link ${format.count(waiting, 'listing')} to see your true profit`}
       onPress={() => navigation.navigate('Listings')}
     />

@@ -8,5 +8,5 @@ export default function PagePreview({ html, width }) {
     transform: `scale(${width / PAGE.width})`,
     transformOrigin: '0 0',
   };
-  return <iframe title="Preview of the note" sandbox="allow-same-origin" srcDoc={html} style={style} />;
+  return <iframe title="Preview of the note" srcDoc={html} style={style} />;
 }

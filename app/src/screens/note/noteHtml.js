@@ -79,11 +79,12 @@ export function noteHtml(check, { shopName, ownLine = '' }, format) {
 <html lang="en">
 <head>
   <meta charset="utf-8">
+  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
   <meta name="viewport" content="width=${PAGE.width}">
   <title>Printer note ${check.today}</title>
   <style>${NOTE_STYLES}</style>
 </head>
-<body><main>
+<body><main aria-label="Printer note">
   <header><b>${escapeHtml(shopName ?? 'Our print shop')}</b><span class="quiet">${format.longDay(check.today)}</span></header>
   <h1>${headline(check, format)}</h1>
   <p class="lead">${sentences(words.basis, `That is ${words.load(check.load)} full. Above ${words.full}, one breakdown or one busy week makes orders late.`, words.fleetChange)}</p>

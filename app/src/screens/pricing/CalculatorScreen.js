@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import { useNotify } from '../../components/overlay/NoticeHost';
 import Screen from '../../components/Screen';
 import { calculate } from '../../domain/calculator';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectSpoolTypes } from '../../store/selectors/catalog';
 import { selectShopFees } from '../../store/selectors/pricing';
 import { useSlicerScan } from '../scan/useSlicerScan';
@@ -35,7 +36,17 @@ export default function CalculatorScreen() {
   const form = useForm({ mode: 'onTouched', defaultValues: { ...BLANK, spoolTypeId: firstSpoolType?.id ?? null } });
   const [priced, setPriced] = useState(null);
 
+  // Typed figures are quick to type again, but a scan may have been one of the free three.
+  const [holdsScan, setHoldsScan] = useState(false);
+  useLeaveGuard(holdsScan);
+
+  function noteSaved(spoolTypeId) {
+    form.setValue('spoolTypeId', spoolTypeId);
+    setHoldsScan(false);
+  }
+
   const scan = useSlicerScan(({ grams, minutes }) => {
+    setHoldsScan(true);
     if (grams !== null) form.setValue('grams', grams, { shouldValidate: true });
     if (minutes !== null) form.setValue('printMinutes', minutes, { shouldValidate: true });
   });
@@ -55,13 +66,7 @@ export default function CalculatorScreen() {
         <SellingFields />
         <PriceWorking />
       </Screen>
-      {priced && (
-        <SaveProductSheet
-          priced={priced}
-          onSpoolSaved={(id) => form.setValue('spoolTypeId', id)}
-          onClose={() => setPriced(null)}
-        />
-      )}
+      {priced && <SaveProductSheet priced={priced} onSaved={noteSaved} onClose={() => setPriced(null)} />}
     </FormProvider>
   );
 }

@@ -13,7 +13,7 @@ import { saveStockedItem } from '../../store/actions/stock';
 import { BLANK_SPOOL_TYPE, spoolTypeFrom } from '../inventory/spoolTypeValues';
 
 /** Names the priced print. A filament that was only a typed price becomes a spool type, for the recipe to point at. */
-export default function SaveProductSheet({ priced, onSpoolSaved, onClose }) {
+export default function SaveProductSheet({ priced, onSaved, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const notify = useNotify();
@@ -32,7 +32,7 @@ export default function SaveProductSheet({ priced, onSpoolSaved, onClose }) {
       ? dispatch(saveStockedItem('spoolTypes', spoolTypeFrom(spool))).id
       : priced.spoolTypeId;
     const { id, name } = dispatch(saveStockedItem('products', calculatedProduct({ ...priced, ...named }, spoolTypeId)));
-    onSpoolSaved(spoolTypeId);
+    onSaved(spoolTypeId);
     notify(`${name} saved`, { label: 'View', onPress: () => navigation.navigate('ProductForm', { productId: id }) });
   }
 

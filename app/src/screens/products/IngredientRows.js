@@ -15,7 +15,7 @@ import { selectParts, selectProducts, selectSpoolTypes } from '../../store/selec
 import { priceText } from '../inventory/itemWords';
 import PartSheet from '../inventory/PartSheet';
 import { NEW_SPOOL_TYPE } from '../inventory/SpoolTypeSheet';
-import { BLANK_FILAMENT } from './useProductForm';
+import { BLANK_COMPONENT, BLANK_FILAMENT } from './useProductForm';
 
 /** Rows of an item and how much of it. `blank` gives their two field names. A row left blank is ignored. */
 function Rows({ name, blank, label, amount, addTitle, feature, ...picker }) {
@@ -111,7 +111,7 @@ export function ComponentRows({ bundleId }) {
   return (
     <Rows
       name="components"
-      blank={{ productId: null, qty: 1 }}
+      blank={BLANK_COMPONENT}
       label="Product"
       placeholder="Choose a product"
       amount={QUANTITY}

@@ -14,6 +14,7 @@ import { selectListings } from '../../store/selectors/catalog';
 import { useCorrectionOffer } from '../listings/useCorrectionOffer';
 import { useSlicerScan } from '../scan/useSlicerScan';
 
+export const BLANK_COMPONENT = { productId: null, qty: 1 };
 export const BLANK_FILAMENT = { spoolTypeId: null, grams: null };
 
 function startingPoint({ stored, original, listing, variation, hasTypes }) {
@@ -41,7 +42,12 @@ export function useProductForm(stored, { copyOf, listingId, variation: variation
   );
   const form = useForm({
     mode: 'onTouched',
-    defaultValues: { ...start, recipe: start.recipe.length > 0 ? start.recipe : [BLANK_FILAMENT], startingCount: null },
+    defaultValues: {
+      ...start,
+      recipe: start.recipe.length > 0 ? start.recipe : [BLANK_FILAMENT],
+      components: start.components.length > 0 ? start.components : [BLANK_COMPONENT],
+      startingCount: null,
+    },
   });
   const leave = useLeaveGuard(form.formState.isDirty);
 

@@ -43,7 +43,11 @@ export default function ReceiptSummary({ sale, receipt }) {
         ) : (
           <View className="flex-row flex-wrap items-baseline gap-x-3">
             <BigFigure tone={toneOfProfit(net, isCeiling)}>{format.money(net)}</BigFigure>
-            <Text size="md" weight="semibold" className="shrink">{`${format.percent(margin, 1)} margin`}</Text>
+            <Text
+              size="md"
+              weight="semibold"
+              className="shrink"
+            >{`${format.percent(margin, 1)} margin${isCeiling ? ' at most' : ''}`}</Text>
           </View>
         )}
       </View>

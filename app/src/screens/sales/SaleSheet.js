@@ -7,6 +7,7 @@ import DateField from '../../components/form/DateField';
 import NumberField from '../../components/form/NumberField';
 import { undoWith, useNotify } from '../../components/overlay/NoticeHost';
 import Sheet from '../../components/overlay/Sheet';
+import SectionTitle from '../../components/SectionTitle';
 import Wrap from '../../components/Wrap';
 import { totalOfItems } from '../../domain/manualSale';
 import { receiptOf } from '../../domain/receipt';
@@ -41,7 +42,9 @@ export default function SaleSheet({ sale, onClose }) {
   const { isDirty, isSubmitting } = form.formState;
 
   function add(product) {
-    append({ productId: product.id, qty: 1, unitPrice: product.listPrice }, { shouldFocus: false });
+    const at = items.findIndex(({ productId }) => productId === product.id);
+    if (at < 0) append({ productId: product.id, qty: 1, unitPrice: product.listPrice }, { shouldFocus: false });
+    else form.setValue(`items.${at}.qty`, form.getValues(`items.${at}.qty`) + 1, { shouldDirty: true });
     setIsAdding(false);
   }
 
@@ -59,6 +62,13 @@ export default function SaleSheet({ sale, onClose }) {
         {items.map(({ id, productId }, at) => (
           <SaleItemFields key={id} name={`items.${at}`} productId={productId} onRemove={() => remove(at)} />
         ))}
+        {isAdding && (
+          <SectionTitle
+            title="Add which product?"
+            aside={<Button variant="text" title="Cancel" onPress={() => setIsAdding(false)} />}
+            className="-mb-2"
+          />
+        )}
         {isAdding || items.length === 0 ? (
           <ProductChooser onChoose={add} />
         ) : (

@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -9,6 +8,7 @@ import SearchField from '../../components/form/SearchField';
 import { GroupedRow } from '../../components/RowGroup';
 import { ListScreen } from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
+import SideScroll from '../../components/SideScroll';
 import Text from '../../components/Text';
 import { isDay } from '../../domain/dates';
 import { SALE_FILTERS, salesByDay } from '../../domain/saleList';
@@ -115,20 +115,14 @@ export default function SalesScreen({ navigation, route: { params = {} } }) {
       {hasSales && (
         <>
           <SearchField label="Search products or order numbers" value={typed} onChangeText={setTyped} />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            className="-mx-4"
-            contentContainerClassName="px-4"
-          >
+          <SideScroll>
             <Chips
               label="Filter"
               options={FILTERS}
               value={filter}
               onChange={(value) => navigation.setParams({ filter: value })}
             />
-          </ScrollView>
+          </SideScroll>
           {from && <Period from={from} to={to} onClear={clearDates} />}
           {filter === 'needsCost' && <LinkPrompt />}
         </>
