@@ -52,7 +52,7 @@ const STOPS = {
     ['quick-sale', '/home', 'New product', tap('Sale, add')],
     ['quick-sale-details', '/home', 'Shipping charged', tap('Sale, add', / \$/, 'Date and shipping')],
     ['sales', '/sales', 'Needs a cost'],
-    ['receipt', receipt((sale, { fees, discount, refund }) => sale.lines.length > 1 && fees.offsite_ads && discount && !refund), 'From your ledger'],
+    ['receipt', receipt((sale, { fees, refund }) => sale.lines.length > 1 && fees.offsite_ads && !refund), 'From your ledger'],
     ['receipt-unfolded', receipt((_, { shippingCost, refund }) => shippingCost && !refund), 'ledger entry', tap(/^\d+ × /, 'Payment processing')],
     ['receipt-partly-refunded', receipt((_, { refund, fullyRefunded }) => refund && !fullyRefunded), 'Refunds'],
     ['receipt-refunded', receipt((_, { returnUnknown }) => returnUnknown), 'Did the goods come back?'],

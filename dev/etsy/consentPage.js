@@ -1,4 +1,4 @@
-import { escapeHtml } from './escapeHtml';
+import escapeHtml from 'escape-html';
 import { TEST_LOGIN } from './testLogin';
 
 export const SCOPE_NAMES = new Map([

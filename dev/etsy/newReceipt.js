@@ -1,4 +1,4 @@
-import { escapeHtml } from './escapeHtml';
+import escapeHtml from 'escape-html';
 
 const PERSONALIZATION_PROPERTY = 54;
 const FIRST_CUSTOM_PROPERTY = 513;

@@ -20,10 +20,12 @@ export async function main(args) {
   const expo = spawn(process.execPath, [EXPO, 'start', '--port', port, ...args], {
     cwd: path.join(__dirname, '..'),
     stdio: 'inherit',
-    env: { ...EXPO_ENV, EXPO_PUBLIC_WORKSHOP: JSON.stringify({ relayUrl, controlsUrl }) },
+    env: { ...EXPO_ENV, EXPO_NO_METRO_LAZY: '1', EXPO_PUBLIC_WORKSHOP: JSON.stringify({ relayUrl, controlsUrl }) },
   });
   expo.on('exit', (code) => process.exit(code ?? 0));
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
 
-  console.log(`\nStand-in Etsy: ${etsyUrl}\nRelay: ${relayUrl}\n\nOpen Layertally at ${origin}\n`);
+  console.log(
+    `\nStand-in Etsy: ${etsyUrl}\nRelay: ${relayUrl}\n\nOpen Layertally at ${origin}\nThe first load takes about a minute.\n`,
+  );
 }

@@ -10,7 +10,7 @@ export const TODAY = '2027-01-08';
 export const NOW = momentOn(TODAY, 15);
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
-export const LONG_AGO = NOW - 900 * DAY;
+const LONG_AGO = NOW - 900 * DAY;
 
 export const spoolType = (fields) => ({
   id: 'teal',

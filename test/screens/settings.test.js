@@ -106,3 +106,13 @@ test('a save that fails is shown until it works', async () => {
   await tap('Save again');
   dontSee('Your latest changes are not saved yet');
 });
+
+test('a screen that fails says so, and leaves the rest of the app working', async () => {
+  console.error.mockImplementation(() => {});
+  await openApp({ books: { ...books, printers: [{ id: 'broken' }] } });
+  await tap('More', 'Settings', 'Printers');
+  see('This screen could not be shown');
+  await tap('Back', 'Home');
+  see('$13.50');
+  console.error.mockClear();
+});

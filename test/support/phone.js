@@ -13,7 +13,7 @@ const SETTLING_TIME = 1000;
 export const settle = () => act(() => jest.advanceTimersByTimeAsync(SETTLING_TIME));
 
 /** Fails on any control without a role and a name. It runs after every step of every screen test. */
-export function expectNamedControls() {
+function expectNamedControls() {
   const isControl = ({ type, props }) =>
     typeof type === 'string' &&
     props.accessible !== false &&

@@ -5,6 +5,8 @@ import Text from './Text';
 const [LARGEST] = TYPE.giant;
 const CHARACTER_WIDTH = 0.62;
 
+export const widthAtLargest = (text) => text.length * CHARACTER_WIDTH * LARGEST;
+
 /** A screen's answer, as large as one line allows. It is large enough already for larger-text settings. */
 export default function BigFigure({ tone, children }) {
   const room = useCardWidth();

@@ -21,7 +21,7 @@ function BackButton() {
 }
 
 /** `isRoot` has no way back. `footer` stays in reach under the content, and `floating` above it. */
-export function Frame({ title, isRoot, left, right, footer, floating, children }) {
+function Frame({ title, isRoot, left, right, footer, floating, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-page">
@@ -74,7 +74,7 @@ export function ListScreen({ list, children, ...frame }) {
         ListHeaderComponent={<View className="gap-3 pb-3">{children}</View>}
         initialNumToRender={8}
         maxToRenderPerBatch={6}
-        windowSize={5}
+        windowSize={3}
         {...list}
       />
     </Frame>

@@ -24,7 +24,7 @@ export default function Stepper({ label, value, min = 0, max = Infinity, onStep 
   return (
     <View className="shrink flex-row items-center">
       <StepButton label={['Minus', label]} icon="remove" disabled={value <= min} onPress={() => onStep(-1)} />
-      <Text size="lg" weight="bold" aria-live="polite" className="min-w-10 px-1 text-center">
+      <Text size="lg" weight="bold" aria-live="polite" className="min-w-8 px-1.5 text-center">
         {count}
       </Text>
       <StepButton label={['Plus', label]} icon="add" disabled={value >= max} onPress={() => onStep(1)} />

@@ -156,9 +156,11 @@ export function checkPrinters({ sales, printers, today, syncedFrom = null }) {
   };
 }
 
-/** The check with `plan`: what adding `count` printers, at a price and hours a day, would do. */
-export function withAddedPrinters(check, { count, price, hoursPerDay }) {
+/** The check with `plan`: what adding `count` printers, or as many as it takes, would do. */
+export function withAddedPrinters(check, { count: chosen, price, hoursPerDay }) {
   const hoursEach = hoursPerDay * WINDOW_DAYS;
+  const printersNeeded = Math.max(0, Math.ceil(check.hoursOver / FULL_LOAD / hoursEach - NOISE));
+  const count = chosen ?? (printersNeeded || 1);
   const cost = price === null ? null : price * count;
   const hoursGained = Math.min(check.hoursOver, hoursEach * count);
   const profit = check.perHour === null ? null : roundMoney(hoursGained * check.perHour);
@@ -172,7 +174,7 @@ export function withAddedPrinters(check, { count, price, hoursPerDay }) {
     profit,
     paybackWeeks: cost === null ? null : ratio(cost, profit / WEEKS),
     costInPrintHours: cost === null ? null : ratio(cost, check.perHour),
-    printersNeeded: Math.max(0, Math.ceil(check.hoursOver / FULL_LOAD / hoursEach - NOISE)),
+    printersNeeded,
   };
   return { ...check, plan };
 }

@@ -77,6 +77,7 @@ test('a printer added or retired in the window counts for its days, and the load
 test('over 100%, payback counts at most the hours added, and longer days may not be enough', () => {
   const check = checkOf({ fleet: printers(1) });
   expect(check).toMatchObject({ longerDay: null, plan: { hoursGained: 504, printersNeeded: 3 } });
+  expect(checkOf({ fleet: printers(1), plan: { count: undefined } }).plan.count).toBe(3);
   expect(check.plan.paybackWeeks).toBeCloseTo(699 / ((504 * 2.84) / 4));
 });
 

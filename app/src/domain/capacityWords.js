@@ -22,7 +22,7 @@ export function capacityWords(check, format, { our, we }) {
     isOverFull(share) && format.percent(share) === full ? `just over ${full}` : format.percent(share);
 
   function nextWeeks() {
-    if (!following) return 'There are no figures for what came next last year, so a seasonal peak cannot be ruled out.';
+    if (!following) return 'What came next last year is not known, so a seasonal peak cannot be ruled out.';
     const change = Math.round(check.followingChange * 100);
     const comparison = change
       ? `, ${format.percent(Math.abs(check.followingChange))} ${change < 0 ? 'less' : 'more'} than the four before`
@@ -78,7 +78,7 @@ export function capacityWords(check, format, { our, we }) {
     full,
     load,
     growth: check.growth === null ? null : signed(check.growth),
-    basis: `In the last four weeks ${our} sales needed ${needed(window)} of printing, and ${our} ${printers(ran.length)} could run ${format.number(check.available)}.`,
+    basis: `In the last four weeks ${our} sales needed ${needed(window)} of printing, and ${our} ${printers(ran.length)} could run ${hours(check.available)}.`,
     untimed:
       window.untimed > 0
         ? `${format.count(window.untimed, 'order has', 'orders have')} no print time, and ${window.untimed === 1 ? 'is' : 'are'} not counted in full.`

@@ -29,10 +29,10 @@ export const filamentCost = (spoolType, grams) => (grams * spoolType.pricePerSpo
 export const partCost = (part, qty) => (qty * part.packPrice) / part.packSize;
 
 /** The unrounded sum of a cost's parts, or null for a cost that is not known. */
-export const costTotal = (cost) => cost && sum(Object.values(cost));
+const costTotal = (cost) => cost && sum(Object.values(cost));
 
 /** The recipe row that gives a product its color: the heaviest. */
-export const mainFilament = (product) =>
+const mainFilament = (product) =>
   product.recipe.reduce((main, row) => (main && main.grams >= row.grams ? main : row), null);
 
 /** The filament and parts that printing one unit takes, as [{ itemId, amount }]. */

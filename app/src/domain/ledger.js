@@ -10,7 +10,7 @@ const RENEWAL_QUEUE = 60 * 60 * 1000;
 const PAYMENT_KINDS = new Set(['payment', 'processing_fee', 'refund']);
 const SHOP_WIDE = new Set(['ads', 'transfer', 'listing_fee', 'subscription', 'shop_credit', 'chargeback', 'unknown']);
 
-export const labelKey = (entry) => entry.labelId ?? entry.id;
+const labelKey = (entry) => entry.labelId ?? entry.id;
 
 /** Whether an entry points at one order by its id. */
 export const namesAnOrder = (entry) => Boolean(entry.receiptId ?? entry.lineId) && !SHOP_WIDE.has(entry.kind);

@@ -58,7 +58,7 @@ export const statusOf = (sale) =>
 /** Whether the goods are back on the shelf. A cancelled order's are, until the seller says otherwise. */
 export const goodsCameBack = (sale, status = statusOf(sale)) => sale.goodsReturned ?? status === 'cancelled';
 
-export const lineCost = (line) => (line.digital ? 0 : costOfUnits(line.unit, line.qty));
+const lineCost = (line) => (line.digital ? 0 : costOfUnits(line.unit, line.qty));
 
 /** The printer minutes behind a line, or null when they are not known. */
 export function lineMinutes(line) {

@@ -8,12 +8,13 @@ import Screen from '../components/Screen';
 import { useAllows } from '../hooks/usePlan';
 import RestingStore from './RestingStore';
 
+// A browser only stacks tabs, and would leave the lower ones open to the keyboard. This keeps their layout ready.
+const OUT_OF_SIGHT = Platform.select({ web: { contentVisibility: 'hidden' } });
+
 function InSight({ children }) {
   const isFocused = useIsFocused();
-  // A browser only stacks tabs, and would leave the lower ones open to the keyboard.
-  const isHidden = !isFocused && Platform.OS === 'web';
   return (
-    <View className={isHidden ? 'hidden' : 'flex-1'}>
+    <View className="flex-1" style={isFocused ? undefined : OUT_OF_SIGHT}>
       <InSightContext value={isFocused}>{children}</InSightContext>
     </View>
   );

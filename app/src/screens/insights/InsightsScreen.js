@@ -77,6 +77,7 @@ export default function InsightsScreen({ navigation }) {
   const openTab = useOpenTab();
   const [chosenMonth, setChosenMonth] = useState(null);
   const [monthCount, setMonthCount] = useState(3);
+  const [isSlowestFirst, setIsSlowestFirst] = useState(false);
   const { earnings, rows } = useSelector((state) => selectProductRanking(state, monthCount));
   const chosen = months.find(({ month }) => month === chosenMonth) ?? months.findLast(({ minutes }) => minutes > 0);
   const printerVerdict = <PrinterVerdict onPress={() => navigation.navigate('PrinterCheck')} />;
@@ -100,7 +101,9 @@ export default function InsightsScreen({ navigation }) {
 
   const bars = months.map((each) => ({ month: each.month, amount: each.perHour, isFaint: !isComparable(each) }));
   const list = {
-    ...groupedList(rows, (row) => <EarnerRow row={row} best={rows[0].perHour} />),
+    ...groupedList(isSlowestFirst ? [...rows].reverse() : rows, (row) => (
+      <EarnerRow row={row} best={rows[0].perHour} />
+    )),
     initialNumToRender: 2,
     ListEmptyComponent: <Text tone="muted">Nothing with a cost and a print time sold in this period.</Text>,
   };
@@ -135,6 +138,15 @@ export default function InsightsScreen({ navigation }) {
         }
       />
       <Chips fill label="Period" options={PERIODS} value={monthCount} onChange={setMonthCount} />
+      {rows.length > 1 && (
+        <Button
+          variant="text"
+          icon="swap-vertical"
+          title={isSlowestFirst ? 'Show best earners first' : 'Show slow earners first'}
+          onPress={() => setIsSlowestFirst(!isSlowestFirst)}
+          className="-my-2 self-start"
+        />
+      )}
       {earnings.leftOut !== chosen.leftOut && <LeftOut earnings={earnings} />}
     </ListScreen>
   );

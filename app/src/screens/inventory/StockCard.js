@@ -30,7 +30,7 @@ export default memo(function StockCard({ id, onOpen }) {
   return (
     <Card tight>
       <View className="flex-row flex-wrap items-center justify-end gap-x-1">
-        <View className="shrink grow basis-[10rem]">
+        <View className="shrink grow basis-[7.5rem]">
           <Row
             left={<ItemPicture id={id} />}
             title={itemName(item)}

@@ -24,7 +24,8 @@ export default function PrinterNoteScreen({ route }) {
   const format = useFormat();
   const shopName = useSelector((state) => state.shop.name);
   const country = useSelector((state) => state.session.region.country);
-  const result = usePrinterCheck(Math.min(MOST_ADDED, Math.max(1, parseInt(route.params?.count, 10) || 1)));
+  const count = parseInt(route.params?.count, 10);
+  const result = usePrinterCheck(count > 0 ? Math.min(count, MOST_ADDED) : undefined);
   const form = useForm({ mode: 'onChange', defaultValues: { ownLine: '' } });
   const ownLine = useDeferredValue(useWatch({ control: form.control, name: 'ownLine' }));
   const [width, onLayout] = useWidth();

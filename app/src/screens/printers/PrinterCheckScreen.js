@@ -19,6 +19,20 @@ import WhatIfCard from './WhatIfCard';
 
 const PRODUCTS_SHOWN = 5;
 
+const WithBoldFigures = ({ text }) => (
+  <Text>
+    {text.split(/(\d(?:\S*\d)?)/).map((piece, at) =>
+      at % 2 ? (
+        <Text key={at} weight="bold">
+          {piece}
+        </Text>
+      ) : (
+        piece
+      ),
+    )}
+  </Text>
+);
+
 function ProductHours({ check }) {
   const format = useFormat();
   return (
@@ -36,10 +50,11 @@ function ProductHours({ check }) {
 export default function PrinterCheckScreen({ navigation }) {
   const openTab = useOpenTab();
   const fixLine = useFixLine();
-  const [count, setCount] = useState(1);
+  const [chosenCount, setCount] = useState();
   const [isAdding, setIsAdding] = useState(false);
-  const result = usePrinterCheck(count);
+  const result = usePrinterCheck(chosenCount);
   const { check, words, verdict } = result;
+  const { count } = check.plan;
   const hasHours = check.window.hours > 0;
 
   const footer = verdict.isAnswer && (
@@ -54,7 +69,7 @@ export default function PrinterCheckScreen({ navigation }) {
       isReadOnly={!verdict.isAnswer}
     >
       <VerdictCard {...result}>
-        {hasHours && check.load !== null && <Text>{words.basis}</Text>}
+        {hasHours && check.load !== null && <WithBoldFigures text={words.basis} />}
         {check.verdict === 'no_printers' && (
           <Button icon="add" title="Add a printer" onPress={() => setIsAdding(true)} />
         )}

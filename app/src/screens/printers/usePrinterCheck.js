@@ -7,7 +7,7 @@ import { verdictWords } from './verdicts';
 export const MOST_ADDED = 500;
 
 /** The check with `count` printers added, its sentences, and its verdict. */
-export function usePrinterCheck(count = 1) {
+export function usePrinterCheck(count) {
   const check = useSelector((state) => selectPrinterCheck(state, count));
   const format = useFormat();
   const words = capacityWords(check, format, TO_SELLER);

@@ -48,7 +48,7 @@ export const selectPrinterCheck = createSelector(
     selectCapacity,
     (state) => state.settings.newPrinter,
     (state) => state.printers.at(-1)?.hoursPerDay,
-    (_state, count = 1) => count,
+    (_state, count) => count,
   ],
   (check, { price, hoursPerDay }, newestPrinterHours, count) =>
     withAddedPrinters(check, { count, price, hoursPerDay: hoursPerDay ?? newestPrinterHours }),
