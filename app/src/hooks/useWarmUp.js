@@ -10,6 +10,7 @@ import { SaleSheet } from '../screens/sales/NewSaleButton';
 import { useServices } from '../services/ServicesContext';
 import { selectListings, selectRecentProducts } from '../store/selectors/catalog';
 import { selectPrinterCheck } from '../store/selectors/insights';
+import { selectShopFees } from '../store/selectors/pricing';
 import { whenIdle } from '../utils/whenIdle';
 
 const screens = () => Object.values({ ...STACKED, ...FULL_SCREEN }).map(({ Screen }) => Screen);
@@ -27,7 +28,9 @@ export function useWarmUp() {
     return whenIdle(clock, [
       ...[Sheet, SaleSheet, ...screens(), MonthBars].map(({ preload }) => preload),
       ...monthsIn(store.getState().sales).reverse().flatMap(addUp),
-      ...[selectRecentProducts, selectListings, selectPrinterCheck].map((select) => () => select(store.getState())),
+      ...[selectRecentProducts, selectListings, selectPrinterCheck, selectShopFees].map(
+        (select) => () => select(store.getState()),
+      ),
     ]);
   }, [store, clock]);
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import AmountRow from '../../components/AmountRow';
 import Banner from '../../components/Banner';
+import BelowTheFold from '../../components/BelowTheFold';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Text from '../../components/Text';
@@ -24,7 +25,7 @@ export default function Statement({ report: { lines, net, totals, netWithShippin
       <Card tight>
         {lines.filter(({ isShopWide }) => !isShopWide).map(rowOf)}
         <Divider dashed className="my-1" />
-        {lines.filter(({ isShopWide }) => isShopWide).map(rowOf)}
+        <BelowTheFold>{lines.filter(({ isShopWide }) => isShopWide).map(rowOf)}</BelowTheFold>
         <Divider heavy className="my-1" />
         <AmountRow
           strong
@@ -40,19 +41,21 @@ export default function Statement({ report: { lines, net, totals, netWithShippin
         />
       )}
       <Card title="Outside the bottom line">
-        <View className="-my-2">
-          <AmountRow
-            label="Shipping difference"
-            value={format.signedMoney(totals.shippingDifference)}
-            onPress={() => onOpen('shippingDifference')}
-          />
-          <Text size="xs" tone="muted">
-            What buyers paid for shipping less what the labels cost, where the label is known.
-          </Text>
-          <AmountRow tall label="Net profit with it" value={format.profit(netWithShipping, totals.isCeiling)} />
-          <Divider />
-          <AmountRow label="Payouts and other transfers" onPress={() => onOpen('outsideProfit')} />
-        </View>
+        <BelowTheFold>
+          <View className="-my-2">
+            <AmountRow
+              label="Shipping difference"
+              value={format.signedMoney(totals.shippingDifference)}
+              onPress={() => onOpen('shippingDifference')}
+            />
+            <Text size="xs" tone="muted">
+              What buyers paid for shipping less what the labels cost, where the label is known.
+            </Text>
+            <AmountRow tall label="Net profit with it" value={format.profit(netWithShipping, totals.isCeiling)} />
+            <Divider />
+            <AmountRow label="Payouts and other transfers" onPress={() => onOpen('outsideProfit')} />
+          </View>
+        </BelowTheFold>
       </Card>
     </>
   );

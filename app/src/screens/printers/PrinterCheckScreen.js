@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import AmountRow from '../../components/AmountRow';
 import Banner from '../../components/Banner';
+import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Meter from '../../components/Meter';
@@ -84,7 +85,7 @@ export default function PrinterCheckScreen({ navigation }) {
       )}
       {hasHours && <WeeklyHours {...result} />}
       {verdict.isAnswer && (
-        <>
+        <BelowTheFold>
           <WhatIfCard {...result} onStep={(step) => setCount(count + step)} />
           {words.cheaperWay && (
             <Banner
@@ -95,9 +96,9 @@ export default function PrinterCheckScreen({ navigation }) {
             />
           )}
           {words.room && <Banner tone="gain" title="Room left" text={words.room} />}
-        </>
+        </BelowTheFold>
       )}
-      {hasHours && <ProductHours check={check} />}
+      <BelowTheFold>{hasHours && <ProductHours check={check} />}</BelowTheFold>
       {isAdding && <PrinterSheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
@@ -53,24 +54,24 @@ function Itemized({ sale, receipt }) {
     sale.source === 'shop'
       ? sale.lines.some((line) => !line.digital)
       : receipt.shippingCharged > 0 || receipt.labelCost !== null;
-  const sections = {
-    RevenueSection,
-    ...(hasRefund && { RefundSection }),
-    FeesSection,
-    ...((hasShipping || receipt.shippingCost !== 0) && { ShippingSection }),
-    GoodsSection,
-  };
+  const section = (Section) => (
+    <>
+      <Divider dashed className="my-2" />
+      <Section sale={sale} receipt={receipt} />
+    </>
+  );
   return (
     <Card>
       <View className="-my-1">
-        {Object.entries(sections).map(([name, Section], at) => (
-          <View key={name}>
-            {at > 0 && <Divider dashed className="my-2" />}
-            <Section sale={sale} receipt={receipt} />
-          </View>
-        ))}
-        <Divider heavy className="my-2" />
-        <NetSection sale={sale} receipt={receipt} />
+        <RevenueSection sale={sale} receipt={receipt} />
+        {hasRefund && section(RefundSection)}
+        {section(FeesSection)}
+        <BelowTheFold>
+          {(hasShipping || receipt.shippingCost !== 0) && section(ShippingSection)}
+          {section(GoodsSection)}
+          <Divider heavy className="my-2" />
+          <NetSection sale={sale} receipt={receipt} />
+        </BelowTheFold>
       </View>
     </Card>
   );
