@@ -40,6 +40,18 @@ test('the 8 AM summary invites the seller in until the overnight check has run, 
   expect(countRecords((await openStore({ ...services })).getState().sales)).toBe(2);
 });
 
+test('a day of only locked orders gives no amounts', async () => {
+  const orders = Array.from({ length: 11 }, (_, index) => order({ id: `o${index}`, ...(index === 10 && { at: NOW }) }));
+  const { dispatch, services, clock, next } = await seller({ delivery: withBaseFees(orders) });
+  await dispatch(connectShop());
+  clock.set(momentOn('2027-01-09', 3));
+  await runOvernightCheck(services);
+  expect(next('dailySummary')).toMatchObject({
+    title: 'Yesterday: 1 sale',
+    body: 'That is past this month’s free orders. Pro shows what you kept.',
+  });
+});
+
 test('an overnight check that fails never reports 0 orders', async () => {
   const { dispatch, services, clock, syncClient, next } = await seller();
   await dispatch(connectShop());

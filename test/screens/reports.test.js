@@ -1,6 +1,6 @@
 import { createFormat } from '../../app/src/domain/format';
 import { noteHtml } from '../../app/src/screens/note/noteHtml';
-import { checkOf, printShop } from '../fakes/printShop';
+import { checkOf, printers, printShop } from '../fakes/printShop';
 import { catalogOf, entry, manualSales, order, product, TODAY, withBaseFees } from '../fakes/records';
 import { openApp, see, tap, type } from '../support/phone';
 
@@ -30,6 +30,25 @@ test('printers are added from the check, which answers, and its note has the sam
   expect(files.sharePdf.mock.calls).toEqual([
     [{ name: 'Printer note 2027-01-08.pdf', html, paper: { width: 612, height: 792 } }],
   ]);
+});
+
+test.each([
+  ['retired', [...printers(2), ...printers(2, { retiredOn: TODAY })], 'From now on, yes', 'We need 2 more printers.'],
+  ['added', [...printers(3), ...printers(2, { activeFrom: TODAY })], 'Not any more', 'We now have enough printers.'],
+])('with printers just %s, the screen and the note agree', async (verb, fleet, onScreen, inNote) => {
+  const { files } = await openApp({ plan: 'pro', books: printShop({ fleet }) });
+  await tap('More', 'Printer check');
+  see(onScreen, new RegExp(`^You ${verb} 2 printers lately`));
+  await tap('Export note', 'Share PDF');
+  expect(files.sharePdf.mock.calls[0][0].html).toContain(inNote);
+});
+
+test('a shop that loses money is sent to its prices, not to a new printer', async () => {
+  const { files } = await openApp({ plan: 'pro', books: printShop({ unitPrice: 1500 }) });
+  await tap('More', 'Insights');
+  see('These sales made no profit');
+  await tap('Do you need another printer?', 'Export note', 'Share PDF');
+  expect(files.sharePdf.mock.calls[0][0].html).toContain('We are full, but prices come first.');
 });
 
 test('Insights says why the figure changed, and one tap lists a slow earner at its break-even price', async () => {

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from './IconButton';
@@ -66,15 +67,18 @@ export default function Screen({ isReadOnly, children, ...frame }) {
 
 /** A screen whose body is a long list. `list` is for the FlatList, and `children` go above it. */
 export function ListScreen({ list, children, ...frame }) {
+  const ref = useRef(null);
+  useScrollToTop(ref);
   return (
     <Frame {...frame}>
       <FlatList
+        ref={ref}
         {...SCROLLING}
         contentContainerStyle={frame.floating ? CLEAR_OF_BUTTON : GUTTER}
         ListHeaderComponent={<View className="gap-3 pb-3">{children}</View>}
         initialNumToRender={8}
         maxToRenderPerBatch={6}
-        windowSize={3}
+        windowSize={7}
         {...list}
       />
     </Frame>

@@ -2,7 +2,7 @@
 // `books` is { sales, shop }.
 import { addDays, dayOf, momentOn, mondayOf, startOfDay } from './dates';
 import { lowStockText } from './forecast';
-import { capitalize } from './format';
+import { capitalize, sentencesOf } from './format';
 import { recordsBetween } from './monthly';
 import { itemName } from './stock';
 import { gapsIn, openOrdersText, totalsOf } from './totals';
@@ -20,11 +20,15 @@ function describe(totals, period, format) {
   const sales = totals.count + totals.locked + totals.rateUnknown;
   if (sales === 0) return { title: `${period}: no sales`, body: 'Nothing came in, and nothing was logged.' };
   const kept = `You kept ${format.profit(totals.net, totals.isCeiling)} of ${format.money(totals.revenue)}`;
-  const sentences = [
-    totals.locked > 0 ? `${kept}, counting ${openOrdersText(totals, format)}` : kept,
+  const withLocked =
+    totals.count > 0
+      ? `${kept}, counting ${openOrdersText(totals, format)}`
+      : 'That is past this month’s free orders. Pro shows what you kept';
+  const body = sentencesOf([
+    totals.locked > 0 ? withLocked : totals.count > 0 && kept,
     ...gapsIn(totals, format).map(({ text }) => text),
-  ];
-  return { title: `${period}: ${format.count(sales, 'sale')}`, body: `${sentences.join('. ')}.` };
+  ]);
+  return { title: `${period}: ${format.count(sales, 'sale')}`, body };
 }
 
 function summaryOn(day, kind, { sales, shop }, format) {

@@ -65,13 +65,13 @@ test('a printer added or retired in the window counts for its days, and the load
   expect(added).toMatchObject({
     verdict: 'yes',
     available: 1512 + 54,
-    fleetChanged: true,
+    added: 1,
     loadFromNow: 1391 / 2016,
     hoursOver: 0,
   });
   const retired = checkOf({ fleet: [...printers(3), ...printers(1, { retiredOn: '2027-01-05' })] });
   expect(retired).toMatchObject({ verdict: 'no', available: 1512 + 450, loadFromNow: 1391 / 1512 });
-  expect(checkOf({ fleet: [...printers(3), ...printers(1, { retiredOn: '2026-06-01' })] }).fleetChanged).toBe(false);
+  expect(checkOf({ fleet: [...printers(3), ...printers(1, { retiredOn: '2026-06-01' })] }).retired).toBe(0);
 });
 
 test('over 100%, payback counts at most the hours added, and longer days may not be enough', () => {

@@ -1,7 +1,7 @@
 // The printer check in sentences. The screen speaks to the seller, and the note for them, so each takes a voice.
 import { FULL_LOAD, isOverFull, WINDOW_DAYS } from './capacity';
 import { weeksInWords } from './forecast';
-import { capitalize } from './format';
+import { capitalize, listOf } from './format';
 
 export const TO_SELLER = { our: 'your', we: 'you' };
 export const FOR_SELLER = { our: 'our', we: 'we' };
@@ -70,6 +70,9 @@ export function capacityWords(check, format, { our, we }) {
     return `Hours needed are the items sold times their print time. Hours available are ${available}.`;
   }
 
+  const changes = ['added', 'retired']
+    .filter((verb) => check[verb] > 0)
+    .map((verb) => `${verb} ${format.count(check[verb], 'printer')}`);
   const fromNow =
     check.loadFromNow === null
       ? 'None is running now.'
@@ -83,7 +86,7 @@ export function capacityWords(check, format, { our, we }) {
       window.untimed > 0
         ? `${format.count(window.untimed, 'order has', 'orders have')} no print time, and ${window.untimed === 1 ? 'is' : 'are'} not counted in full.`
         : null,
-    fleetChange: check.fleetChanged ? `${capitalize(we)} added or retired a printer lately. ${fromNow}` : null,
+    fleetChange: changes.length > 0 ? `${capitalize(we)} ${listOf(changes)} lately. ${fromNow}` : null,
     lastYear: lastYear
       ? `The same weeks last year needed ${needed(lastYear)}.`
       : 'There are no figures for these weeks last year.',

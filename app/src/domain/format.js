@@ -32,6 +32,13 @@ export const COMMON_CURRENCIES = Object.keys(SYMBOLS);
 export const listOf = (words) =>
   words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
 
+/** Texts as sentences, each ended once. Those that are not there are left out. */
+export const sentencesOf = (texts) =>
+  texts
+    .filter(Boolean)
+    .map((text) => (/[.?]$/.test(text) ? text : `${text}.`))
+    .join(' ');
+
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 const orUnknown =

@@ -195,6 +195,10 @@ test('the fee stack names each fee and credit', () => {
   ]);
 });
 
+test('the bar’s kept share agrees with the margin', () => {
+  expect(moneySplit(4800, { refund: 400, fees: 482, cost: 1005, label: 447, kept: 2466 }).at(-1).share).toBe(0.51);
+});
+
 test('on any order the lines, the fee stack, the cost parts and the bar all add up', () => {
   const line = fc.record({ qty: fc.integer({ min: 1, max: 9 }), unitPrice: fc.integer({ min: 100, max: 20_000 }) });
   const fields = fc.record({

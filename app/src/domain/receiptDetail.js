@@ -2,7 +2,7 @@
 import { groupBy } from './collections';
 import { COST_PARTS, costOfUnits } from './costing';
 import { entryCost, entryName, ENTRY_KIND_NAMES, FEE_GROUPS, kindOf } from './entryKinds';
-import { allocate, sum } from './money';
+import { allocate, roundMoney, sum } from './money';
 import { shortLineName } from './saleLines';
 
 export const entriesIn = (sale, group) => sale.entries.filter((entry) => kindOf(entry).group === group);
@@ -43,10 +43,16 @@ export function costParts(unit, qty = 1) {
  * Where the money went: [{ key, amount, share }], for { refund, fees, cost, label, kept }.
  * Shares are of the revenue, and make exactly 100% unless there was a loss.
  */
-export function moneySplit(revenue, amounts) {
-  const parts = Object.entries(amounts).filter(([, amount]) => amount > 0);
-  if (revenue <= 0 || parts.length === 0) return [];
-  const weights = parts.map(([, amount]) => amount);
-  const percents = allocate(Math.round((sum(weights) / revenue) * 100), weights);
-  return parts.map(([key, amount], at) => ({ key, amount, share: percents[at] / 100 }));
+export function moneySplit(revenue, { kept, ...spent }) {
+  if (revenue <= 0) return [];
+  const parts = Object.entries(spent).filter(([, amount]) => amount > 0);
+  // What was kept is rounded by itself, to agree with the margin beside it.
+  const keptPercent = roundMoney((kept / revenue) * 100);
+  const percents = allocate(
+    100 - keptPercent,
+    parts.map(([, amount]) => amount),
+  );
+  return parts
+    .map(([key, amount], at) => ({ key, amount, share: percents[at] / 100 }))
+    .concat(kept > 0 ? { key: 'kept', amount: kept, share: keptPercent / 100 } : []);
 }

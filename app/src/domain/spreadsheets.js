@@ -1,7 +1,7 @@
 // CSV for the seller's own spreadsheet: their decimal mark, and the separator that goes with it.
 import Papa from 'papaparse';
 import { FEE_GROUPS } from './entryKinds';
-import { capitalize, listOf } from './format';
+import { capitalize, listOf, sentencesOf } from './format';
 import { sum } from './money';
 import { allRecords } from './monthly';
 import { REPORT_LINES } from './profitAndLoss';
@@ -102,13 +102,11 @@ export function profitAndLossCsv(reports, format, { itemized }) {
     ...ifItemized(lines.map(({ amount }) => cell(amount, format))),
     cell(net, format),
     ...ifItemized([cell(totals.shippingDifference, format)]),
-    [
+    sentencesOf([
       totals.locked > 0 && openOrdersText(totals, format),
       totals.isCeiling && 'Net profit is at most this',
       ...gapsIn(totals, format).map(({ text }) => text),
-    ]
-      .filter(Boolean)
-      .join('. '),
+    ]),
   ];
   return toCsv([headings, ...reports.map(rowOf)], format);
 }

@@ -63,6 +63,6 @@ test('what is locked is left out', () => {
   );
   expect(rowsOf(salesCsv(books, us))).toHaveLength(10);
   expect(rowsOf(profitAndLossCsv([monthReport(books, '2027-01')], us, { itemized: false }))).toEqual([
-    { Month: 'January 2027', Currency: 'USD', 'Net profit': '106.70', Note: '10 of 12 orders' },
+    { Month: 'January 2027', Currency: 'USD', 'Net profit': '106.70', Note: '10 of 12 orders.' },
   ]);
 });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useCardWidth } from '../../hooks/useCardWidth';
 import { useFormat } from '../../hooks/useFormat';
 import { onFirstUse } from '../../utils/onFirstUse';
+import Text from '../Text';
 
 export const MonthBars = onFirstUse(() => import('./MonthBars'));
 
@@ -14,6 +15,12 @@ export default function MonthChart({ title, months, chosen, onChoose }) {
   const spoken = months
     .filter(({ amount }) => amount !== null)
     .map(({ month, amount, isCeiling }) => `${format.month(month)}: ${format.profit(amount, isCeiling)}`);
+  if (!months.some(({ amount }) => amount))
+    return (
+      <Text tone="muted" className="text-center">
+        The chart starts with your first sale.
+      </Text>
+    );
   return (
     <View
       accessible

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { keptText } from '../../domain/totals';
 import { useFormat } from '../../hooks/useFormat';
 
 const TALLEST = 40;
@@ -8,11 +9,9 @@ const SHORTEST = 4;
 export default function WeekBars({ days }) {
   const format = useFormat();
   const most = Math.max(1, ...days.map(({ net }) => Math.abs(net)));
-  const spoken = days
-    .map(({ day, net, isCeiling }) => `${format.relativeDay(day)} ${format.profit(net, isCeiling)}`)
-    .join(', ');
+  const spoken = days.map((totals) => `${format.relativeDay(totals.day)}: ${keptText(totals, format)}`).join(', ');
   return (
-    <View accessible role="img" aria-label={`Kept each day: ${spoken}`} className="mb-2.5 flex-row items-end gap-1">
+    <View accessible role="img" aria-label={spoken} className="mb-2.5 flex-row items-end gap-1">
       {days.map(({ day, net }, at) => (
         <View
           key={day}

@@ -23,8 +23,7 @@ import { usePrinterCheck } from '../printers/usePrinterCheck';
 import ChangeCard from './ChangeCard';
 import EarnerRow from './EarnerRow';
 
-const PERIODS = [
-  { value: 1, label: 'This month' },
+const LONGER_PERIODS = [
   { value: 3, label: '3 months' },
   { value: 12, label: '12 months' },
 ];
@@ -137,7 +136,13 @@ export default function InsightsScreen({ navigation }) {
           )
         }
       />
-      <Chips fill label="Period" options={PERIODS} value={monthCount} onChange={setMonthCount} />
+      <Chips
+        fill
+        label="Period"
+        options={[{ value: 1, label: format.month(months.at(-1).month, 'MMMM') }, ...LONGER_PERIODS]}
+        value={monthCount}
+        onChange={setMonthCount}
+      />
       {rows.length > 1 && (
         <Button
           variant="text"
@@ -145,6 +150,14 @@ export default function InsightsScreen({ navigation }) {
           title={isSlowestFirst ? 'Show best earners first' : 'Show slow earners first'}
           onPress={() => setIsSlowestFirst(!isSlowestFirst)}
           className="-my-2 self-start"
+        />
+      )}
+      {rows.length > 0 && earnings.net <= 0 && (
+        <Banner
+          tone="loss"
+          title="These sales made no profit"
+          text="There is no average worth matching. Work out prices that cover your costs."
+          onPress={() => navigation.navigate('Calculator')}
         />
       )}
       {earnings.leftOut !== chosen.leftOut && <LeftOut earnings={earnings} />}

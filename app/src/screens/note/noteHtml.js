@@ -4,7 +4,7 @@ import { logoSvg } from '../../constants/logo';
 import { PALETTES } from '../../constants/theme';
 import { topProducts } from '../../domain/capacity';
 import { capacityWords, FOR_SELLER } from '../../domain/capacityWords';
-import { UNKNOWN } from '../../domain/format';
+import { sentencesOf, UNKNOWN } from '../../domain/format';
 import { gaugeSvg, weeksSvg } from './noteCharts';
 import { NOTE_STYLES } from './noteStyles';
 
@@ -21,7 +21,7 @@ const [LETTER, A4] = [
 
 export const paperFor = (country) => (['US', 'CA', 'MX', 'PH'].includes(country) ? LETTER : A4);
 
-const sentences = (...texts) => escapeHtml(texts.filter(Boolean).join(' '));
+const sentences = (...texts) => escapeHtml(sentencesOf(texts));
 const tile = ([figure, caption]) =>
   `<div><b>${escapeHtml(figure)}</b><span class="quiet">${escapeHtml(caption)}</span></div>`;
 const line = ([label, value]) =>
@@ -29,7 +29,8 @@ const line = ([label, value]) =>
 const table = (title, rows) =>
   `<section><h2>${escapeHtml(title)}</h2>${rows.filter(Boolean).map(line).join('')}</section>`;
 
-function headline({ verdict, hoursOver, plan }, format) {
+function headline({ verdict, hoursOver, perHour, plan }, format) {
+  if (hoursOver > 0 && perHour !== null && perHour <= 0) return 'We are full, but prices come first.';
   if (hoursOver > 0)
     return plan.printersNeeded > 1
       ? `We need ${format.number(plan.printersNeeded)} more printers.`

@@ -91,11 +91,17 @@ export function PriceWorking() {
 
 /** It carries the price, which stays in sight while the fields lower down are typed in. */
 export function SaveButton({ onPress }) {
-  const { outcome } = useResult();
+  const { outcome, missing } = useResult();
   const format = useFormat();
   return (
     <Button
-      title={outcome ? `Save as product · ${format.money(outcome.price)}` : 'Save as product'}
+      title={
+        outcome
+          ? `Save as product · ${format.money(outcome.price)}`
+          : missing
+            ? 'Save as product'
+            : 'Margin not reachable'
+      }
       onPress={onPress}
     />
   );

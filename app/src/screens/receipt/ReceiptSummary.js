@@ -15,6 +15,7 @@ export default function ReceiptSummary({ sale, receipt }) {
   const format = useFormat();
   const today = useSelector(selectToday);
   const { net, margin, revenue, isCeiling, rateUnknown } = receipt;
+  const outcome = net < 0 ? `Net loss${isCeiling ? ', at least' : ''}` : `Net profit${isCeiling ? ', at most' : ''}`;
   const badges = [SOURCE_BADGES[sale.source], refundBadge(sale) ?? shippingBadge(sale, today, format)].filter(Boolean);
   const amounts = {
     refund: receipt.refund,
@@ -31,7 +32,7 @@ export default function ReceiptSummary({ sale, receipt }) {
           <Text
             tone="muted"
             className="shrink"
-          >{`${net < 0 && !isCeiling ? 'Net loss' : 'Net profit'}${isCeiling && !rateUnknown ? ', at most' : ''} · ${format.day(sale.day)}`}</Text>
+          >{`${rateUnknown ? 'Net profit' : outcome} · ${format.day(sale.day)}`}</Text>
           <Wrap tight>
             {badges.map((badge) => (
               <Badge key={badge.label} {...badge} />

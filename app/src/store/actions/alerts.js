@@ -59,7 +59,10 @@ export const refreshAlerts =
   ({ ask } = {}) =>
   (dispatch, getState, { notifier, jobs }) => {
     const refresh = () => getState().settings.onboarded && dispatch(notifier ? notify(ask) : fillInbox());
-    const showAsOff = () => dispatch(sessionChanged({ notificationsAllowed: false }));
+    function showAsOff(error) {
+      console.error('Alerts could not be set.', error);
+      dispatch(sessionChanged({ notificationsAllowed: false }));
+    }
     jobs.alerts = Promise.resolve(jobs.alerts).then(refresh).catch(showAsOff);
     return jobs.alerts;
   };

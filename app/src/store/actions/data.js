@@ -55,10 +55,12 @@ const replaceBooks =
     const isSameShop = books.shop.id === getState().shop.id;
     await dispatch(isSameShop ? stopSync() : disconnectShop());
     const state = getState();
+    // A shop that was connected has lost its tokens if another was restored in between.
+    const connection = isSameShop || books.shop.state === 'disconnected' ? state.shop.state : 'expired';
     const beforeRestore = canUndo
       ? { at: clock.now(), books: { ...booksIn(state), beforeRestore: state.beforeRestore } }
       : (books.beforeRestore ?? null);
-    dispatch(booksChanged({ ...books, shop: { ...books.shop, state: state.shop.state }, beforeRestore }));
+    dispatch(booksChanged({ ...books, shop: { ...books.shop, state: connection }, beforeRestore }));
     dispatch(dismissShopProblem());
     dispatch(openLockedOrders());
     await flush();
