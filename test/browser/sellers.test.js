@@ -125,6 +125,19 @@ test('on a small phone all of a long sheet can be reached, and the browser’s B
   await see('Suggested price');
 });
 
+test('a long list goes on as it is scrolled', async () => {
+  const { page, see } = await open('/sales?sample=pro');
+  const scrolled = () =>
+    page.evaluate(() => Math.max(...[...document.querySelectorAll('div')].map((box) => box.scrollTop)));
+  await see('Needs a cost');
+  await page.mouse.move(200, 500);
+  for (let turns = 0; turns < 300 && (await scrolled()) < 12_000; turns += 1) {
+    await page.mouse.wheel(0, 800);
+    await page.waitForTimeout(50);
+  }
+  expect(await scrolled()).toBeGreaterThanOrEqual(12_000);
+});
+
 test('a second tab waits, and opens with the first one’s changes', async () => {
   const first = await open('/');
   await first.tap('Skip for now');

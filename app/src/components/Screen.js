@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from './IconButton';
@@ -68,6 +68,7 @@ export default function Screen({ isReadOnly, children, ...frame }) {
 /** A screen whose body is a long list. `list` is for the FlatList, and `children` go above it. */
 export function ListScreen({ list, children, ...frame }) {
   const ref = useRef(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   useScrollToTop(ref);
   return (
     <Frame {...frame}>
@@ -78,7 +79,9 @@ export function ListScreen({ list, children, ...frame }) {
         ListHeaderComponent={<View className="gap-3 pb-3">{children}</View>}
         initialNumToRender={8}
         maxToRenderPerBatch={6}
-        windowSize={7}
+        // Rows drawn ahead keep a fast scroll smooth, but slow every change, so they wait until the list is scrolled.
+        windowSize={isScrolled ? 7 : 1.5}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         {...list}
       />
     </Frame>

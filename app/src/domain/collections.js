@@ -22,6 +22,13 @@ export function groupBy(items, keyOf) {
   return groups;
 }
 
+/** Sorts a copy by a score that is worked out once for each item. */
+export const highestFirst = (items, scoreOf) =>
+  items
+    .map((item) => [scoreOf(item), item])
+    .sort(([a], [b]) => b - a)
+    .map(([, item]) => item);
+
 export const withRecord = (records, record) =>
   records.some(({ id }) => id === record.id)
     ? records.map((each) => (each.id === record.id ? record : each))

@@ -1,5 +1,5 @@
 // Listings are known only from order lines.
-import { indexById, remember } from './collections';
+import { highestFirst, indexById, remember } from './collections';
 import { ratio, sum } from './money';
 import { monthsIn } from './monthly';
 import { isShopLine, listingKey, settlementOf, variationKey } from './saleLines';
@@ -75,10 +75,7 @@ export function likeliestFirst(choices, nameOf, text) {
     const words = wordsOf(nameOf(choice));
     return words.filter((word) => wanted.has(word)).length / (words.length + 1);
   };
-  return choices
-    .map((choice) => [likeness(choice), choice])
-    .sort(([a], [b]) => b - a)
-    .map(([, choice]) => choice);
+  return highestFirst(choices, likeness);
 }
 
 /** The share of items sold that need no linking, rounded down so that 100% means all. */

@@ -1,4 +1,4 @@
-import { groupBy, matcherFor, remember } from './collections';
+import { groupBy, highestFirst, matcherFor, remember } from './collections';
 import { monthsIn } from './monthly';
 import { receiptOf } from './receipt';
 import { shortLineName } from './saleLines';
@@ -74,7 +74,9 @@ const lastSoldIn = remember((sales) => {
 
 /** Products by when they were last sold or added, most recent first. */
 export function mostRecentFirst(products, sales) {
-  const lastSold = new Map(monthsIn(sales).flatMap((month) => [...lastSoldIn(sales[month])]));
-  const lastUsed = (product) => Math.max(lastSold.get(product.id) ?? 0, product.createdAt);
-  return [...products].sort((a, b) => lastUsed(b) - lastUsed(a));
+  const newestFirst = monthsIn(sales)
+    .reverse()
+    .map((month) => lastSoldIn(sales[month]));
+  const lastUsed = ({ id, createdAt }) => Math.max(newestFirst.find((month) => month.has(id))?.get(id) ?? 0, createdAt);
+  return highestFirst(products, lastUsed);
 }
