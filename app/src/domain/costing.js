@@ -28,9 +28,6 @@ export const spoolName = (spoolType) => [spoolType.color, spoolType.material].fi
 export const filamentCost = (spoolType, grams) => (grams * spoolType.pricePerSpool) / spoolType.netGrams;
 export const partCost = (part, qty) => (qty * part.packPrice) / part.packSize;
 
-/** The unrounded sum of a cost's parts, or null for a cost that is not known. */
-const costTotal = (cost) => cost && sum(Object.values(cost));
-
 /** The recipe row that gives a product its color: the heaviest. */
 const mainFilament = (product) =>
   product.recipe.reduce((main, row) => (main && main.grams >= row.grams ? main : row), null);
@@ -93,7 +90,7 @@ export function unitOf(product, catalog, spoolTypeId) {
 }
 
 /** What `qty` units cost, rounded once, or null. */
-export const costOfUnits = (unit, qty = 1) => (unit?.cost ? roundMoney(costTotal(unit.cost) * qty) : null);
+export const costOfUnits = (unit, qty = 1) => (unit?.cost ? roundMoney(sum(Object.values(unit.cost)) * qty) : null);
 
 /** Whether `product` is the item `id`, or is made with it at any depth. A bundle may not contain itself. */
 export const contains = (product, id, catalog) =>

@@ -26,12 +26,10 @@ export function productFrom(values) {
   };
 }
 
-/** { unit, cost, outcome }: what one costs, and where its list price goes under some fees. Null is not known. */
+/** { cost, outcome }: what one costs, and where its list price goes under some fees. Null is not known. */
 export function productFigures(product, catalog, fees = IN_PERSON) {
-  const unit = unitOf(product, catalog);
-  const cost = costOfUnits(unit);
+  const cost = costOfUnits(unitOf(product, catalog));
   return {
-    unit,
     cost,
     outcome: cost === null || !product.listPrice ? null : outcomeAt(product.listPrice, { cost, fees }),
   };

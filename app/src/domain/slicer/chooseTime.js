@@ -1,3 +1,4 @@
+import { sum } from '../money';
 import {
   findCuraCard,
   findLoneFigure,
@@ -6,7 +7,7 @@ import {
   findSendDialog,
   findTimeAboveSaveButton,
 } from './cards';
-import { drop, gap, indent, lowest, NEXT_ROW, standsUnder, sum } from './geometry';
+import { drop, gap, indent, lowest, NEXT_ROW, standsUnder } from './geometry';
 import { matchLabel } from './labels';
 import { isFeatureRow, ofKind, shows, withRole } from './layout';
 import { fold } from './text';

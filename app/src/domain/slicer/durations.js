@@ -1,3 +1,4 @@
+import { sum } from '../money';
 import { readNumber } from '../numbers';
 import { editDistance } from './text';
 import { TIME_UNITS } from './vocabulary';
@@ -56,7 +57,7 @@ function toDuration(terms) {
   return {
     start: terms[0].start,
     end: last.end,
-    seconds: terms.reduce((sum, { count, unit }) => sum + count * TIME_UNITS[unit].seconds, 0),
+    seconds: sum(terms, ({ count, unit }) => count * TIME_UNITS[unit].seconds),
     precision: last.unit === SECONDS ? 1 : TIME_UNITS[MINUTES].seconds,
     terms: terms.length,
     inWords,

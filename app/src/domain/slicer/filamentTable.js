@@ -1,10 +1,12 @@
 // The Filament view of Bambu Studio, OrcaSlicer and their forks: a row for each spool, a column for each use.
-import { drop, gap, indent, leftOf, lowest, rightOf, sameRow, sum } from './geometry';
+import { sum } from '../money';
+import { roundGrams } from '../numbers';
+import { drop, gap, indent, leftOf, lowest, rightOf, sameRow } from './geometry';
 import { matchLabel } from './labels';
 import { isFeatureRow, ofKind, withRole } from './layout';
 import { fold, lettersOf } from './text';
 import { LABELS } from './vocabulary';
-import { densityCheck, lengthFor, roundGrams, settleWeight, sumCheck } from './weights';
+import { densityCheck, lengthFor, settleWeight, sumCheck } from './weights';
 
 const FOOTER_ROLES = ['changes', 'cost', 'heading', 'prepareTime', 'modelTime', 'totalTime'];
 const COLUMN_NAMES = ['filament', 'model', 'extra', 'total'].flatMap((role) =>

@@ -1,5 +1,3 @@
-export const sum = (values) => values.reduce((total, value) => total + value, 0);
-
 export const median = (values) => [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
 /** The item with the lowest measure, the first of equals, or undefined. */

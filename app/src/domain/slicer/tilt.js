@@ -1,4 +1,5 @@
-import { drop, gap, indent, lowest, median, stripOf, sum } from './geometry';
+import { sum } from '../money';
+import { drop, gap, indent, lowest, median, stripOf } from './geometry';
 
 const SLOPES = Array.from({ length: 81 }, (_, step) => (step % 2 ? -1 : 1) * Math.ceil(step / 2) * 0.01);
 const NEIGHBORS = 6;

@@ -1,5 +1,6 @@
-import { GRAMS_PER_UNIT, numberReadings } from '../numbers';
-import { drop, gap, indent, lowest, sum } from './geometry';
+import { sum } from '../money';
+import { GRAMS_PER_UNIT, numberReadings, roundGrams } from '../numbers';
+import { drop, gap, indent, lowest } from './geometry';
 import { isBeside, ofKind } from './layout';
 
 // From ABS to PETG with a little to spare, for 1.75 mm and for 2.85 mm filament.
@@ -9,8 +10,6 @@ const GRAMS_PER_METER = [
 ];
 const GRAMS_PER_MILLILITER = [[1, 1.3]];
 const METERS_PER_INCH = 0.0254;
-
-export const roundGrams = (grams) => Math.round(grams * 1000) / 1000;
 
 const decimalsOf = (digits) => /[.,](\d*)$/.exec(digits)?.[1].length ?? 0;
 export const hasTwoDecimals = ({ digits }) => decimalsOf(digits) === 2;

@@ -1,6 +1,7 @@
 // Crash-safe storage. What changed goes under new keys and the manifest is switched last, so a kill at any point
 // leaves the old books or the new. `storage` is the key-value service.
 import { FORMAT_VERSION, migrate, UnreadableBooks } from '../../domain/formatVersion';
+import { sum } from '../../domain/money';
 import { cutIntoChunks, fillOutline } from './chunks';
 
 const MANIFEST = 'books';
@@ -68,7 +69,7 @@ export function createBookshelf(storage) {
   }
 
   const manifestOf = (outline, chunks) =>
-    JSON.stringify({ version: FORMAT_VERSION, size: chunks.reduce((total, { size }) => total + size, 0), outline });
+    JSON.stringify({ version: FORMAT_VERSION, size: sum(chunks, ({ size }) => size), outline });
 
   return {
     /** The saved books, or {} on a new install. It writes nothing, and rejects rather than guess. */

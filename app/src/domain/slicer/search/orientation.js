@@ -1,4 +1,5 @@
-import { boxAround, lowest, sum } from '../geometry';
+import { sum } from '../../money';
+import { boxAround, lowest } from '../geometry';
 
 const PROBES = 3;
 

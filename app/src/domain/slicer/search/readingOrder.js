@@ -1,5 +1,6 @@
 // A spot is a box of text, `{ corners, x, y, width, height, slope }`, which gains a `line` once it is read.
-import { drop, gap, holds, indent, lowest, sum } from '../geometry';
+import { sum } from '../../money';
+import { drop, gap, holds, indent, lowest } from '../geometry';
 import { isBeside, ofKind, tokensOf, withRole } from '../layout';
 
 const RESULT_ROLES = [

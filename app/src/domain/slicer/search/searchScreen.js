@@ -1,5 +1,6 @@
 // Reading every box on a slicer's screen takes many seconds, so this reads toward the results and stops when sure.
-import { boxAround, holds, lowest, median, sum } from '../geometry';
+import { sum } from '../../money';
+import { boxAround, holds, lowest, median } from '../geometry';
 import { readSlicerScreen } from '../readSlicerScreen';
 import { stripsFromCorners } from '../tilt';
 import { isSideways, mostLegibleTurn } from './orientation';

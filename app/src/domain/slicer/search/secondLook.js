@@ -1,5 +1,6 @@
 import { groupBy } from '../../collections';
-import { lowest, sum } from '../geometry';
+import { sum } from '../../money';
+import { lowest } from '../geometry';
 import { ofKind, tokensOf } from '../layout';
 
 // Wider letters, more margin and less contrast each bring back marks that the usual look loses.
