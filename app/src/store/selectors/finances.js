@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { addMonths, monthsEnding } from '../../domain/dates';
 import { firstMonthOf, itemsBehind, monthReport, totalOfReports } from '../../domain/profitAndLoss';
 import { selectSales, selectThisMonth } from './basics';
@@ -8,9 +8,12 @@ const selectBooks = createSelector(
   (sales, ledger, movements, expenses) => ({ sales, ledger, movements, expenses }),
 );
 
+// The chart, the year's total and the month in view ask for the same months.
+const reportOf = weakMapMemoize(monthReport);
+
 const selectMonth = (_state, month) => month;
 
-export const selectMonthReport = createSelector([selectBooks, selectMonth], monthReport);
+export const selectMonthReport = createSelector([selectBooks, selectMonth], reportOf);
 export const selectThisMonthReport = (state) => selectMonthReport(state, selectThisMonth(state));
 export const selectFirstMonth = createSelector([selectBooks, selectThisMonth], firstMonthOf);
 export const selectItemsBehind = createSelector(
@@ -19,7 +22,7 @@ export const selectItemsBehind = createSelector(
 );
 
 export const selectTwelveMonths = createSelector([selectBooks, selectMonth], (books, last) =>
-  monthsEnding(last, 12).map((month) => monthReport(books, month)),
+  monthsEnding(last, 12).map((month) => reportOf(books, month)),
 );
 
 export const selectYearTotal = createSelector(
@@ -28,7 +31,7 @@ export const selectYearTotal = createSelector(
     totalOfReports(
       monthsEnding(`${year}-12`, 12)
         .filter((month) => month <= thisMonth)
-        .map((month) => monthReport(books, month)),
+        .map((month) => reportOf(books, month)),
     ),
 );
 
